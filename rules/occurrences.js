@@ -1,0 +1,72 @@
+import { DAY_MINUTES, MINUTE_MS } from "../constants/time";
+import { byId, perCollection } from "../utils/rows";
+import { addDays, dateAt, datesAround, instantsOn, weekdayBit } from "./calendar";
+
+const LONGEST_SEARCH_DAYS = 400;
+
+const holidayDates = perCollection((holidays) => new Set(holidays.map(({ date }) => date)));
+
+/** The id of a schedule's SkipDay and Outcome rows for a date. */
+export function occurrenceId(scheduleId, date) {
+  return `${scheduleId}/${date}`;
+}
+
+export function windowMinutes({ startMinute, endMinute }) {
+  return (endMinute - startMinute + DAY_MINUTES) % DAY_MINUTES;
+}
+
+/** The window's end in minutes from the start of its date: above 1439 when it crosses midnight. */
+export function closingMinute(schedule) {
+  return schedule.startMinute + windowMinutes(schedule);
+}
+
+/** The windows that `schedules` have on `date`, by start, whether or not they will play. */
+export function occurrencesOn(date, schedules, offsetAt) {
+  const weekday = weekdayBit(date);
+  const instantOf = instantsOn(date, offsetAt);
+  return schedules
+    .filter((schedule) => schedule.weekdays & weekday)
+    .map((schedule) => {
+      const start = instantOf(schedule.startMinute);
+      const end = instantOf(closingMinute(schedule));
+      return {
+        schedule,
+        date,
+        start,
+        end: end > start ? end : start + windowMinutes(schedule) * MINUTE_MS,
+      };
+    })
+    .sort((a, b) => a.start - b.start);
+}
+
+/** Why an occurrence is not due: "off", "skipped" or "holiday". Null when it is due. */
+export function reasonNotDue({ schedule, date }, { skipDays, holidays }) {
+  if (!schedule.enabled) return "off";
+  if (byId(skipDays).has(occurrenceId(schedule.id, date))) return "skipped";
+  if (schedule.skipHolidays && holidayDates(holidays).has(date)) return "holiday";
+  return null;
+}
+
+/** Every due occurrence that can be open at some time of `today`, by start. */
+export function dueAround(today, state, offsetAt) {
+  // A clock change at midnight can carry a window one date further than it usually reaches.
+  return datesAround(today, -2, 1)
+    .flatMap((date) => occurrencesOn(date, state.schedules, offsetAt))
+    .filter((occurrence) => !reasonNotDue(occurrence, state))
+    .sort((a, b) => a.start - b.start);
+}
+
+export function isOpen({ start, end }, now) {
+  return start <= now && now < end;
+}
+
+/** Yields the due occurrences that start after `now`, date by date. */
+export function* comingOccurrences(now, state, offsetAt) {
+  const enabled = state.schedules.filter((schedule) => schedule.enabled);
+  const today = dateAt(now, offsetAt);
+  for (let days = -1; enabled.length > 0 && days < LONGEST_SEARCH_DAYS; days += 1) {
+    for (const occurrence of occurrencesOn(addDays(today, days), enabled, offsetAt)) {
+      if (occurrence.start > now && !reasonNotDue(occurrence, state)) yield occurrence;
+    }
+  }
+}

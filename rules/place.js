@@ -1,0 +1,122 @@
+// A `list` is `{ trackIds, order }` with a place in each order: `lastTrackIndex` and `positionMs`
+// for sequential, and `shuffle` for random, which is null until it is first needed.
+// `steps` count turns from the place. With `once`, the list ends after one pass.
+import { SECOND_MS } from "../constants/time";
+import {
+  fitShuffle,
+  jumpShuffle,
+  moveShuffle,
+  newShuffle,
+  shuffledTrackAt,
+  turnsLeftInRound,
+} from "./shuffle";
+
+const REWIND_MS = 10 * SECOND_MS;
+const BARELY_BEGUN_MS = 30 * SECOND_MS;
+
+export const START_OF_LIST = { lastTrackIndex: 0, positionMs: 0, shuffle: null };
+
+function isRandom(list) {
+  return list.order === "random";
+}
+
+export function placeFields({ lastTrackIndex, positionMs, shuffle }) {
+  return { lastTrackIndex, positionMs, shuffle };
+}
+
+export function resumePoint(savedMs) {
+  return savedMs < BARELY_BEGUN_MS ? 0 : savedMs - REWIND_MS;
+}
+
+export function isInLastSecond(positionMs, durationMs) {
+  return positionMs > 0 && durationMs > 0 && durationMs - positionMs <= SECOND_MS;
+}
+
+/** The turns left before the list loops or reshuffles, the current one included. */
+export function turnsLeft(list) {
+  if (!isRandom(list)) return list.trackIds.length - list.lastTrackIndex;
+  return list.shuffle ? turnsLeftInRound(list.shuffle) : list.trackIds.length;
+}
+
+export function trackAt(list, steps) {
+  if (list.once && steps >= turnsLeft(list)) return undefined;
+  if (isRandom(list)) return list.shuffle ? shuffledTrackAt(list.shuffle, steps) : undefined;
+  const index = list.lastTrackIndex + steps;
+  return index < 0 ? undefined : list.trackIds[index % list.trackIds.length];
+}
+
+/** The steps to the nearest playable turn from `from` on, going in `direction` (1 or -1). */
+export function findTurn(list, from, direction, isPlayable) {
+  // The rest of one round and all of the next hold every track.
+  for (let tried = 0; tried < 2 * list.trackIds.length; tried += 1) {
+    const steps = from + tried * direction;
+    const trackId = trackAt(list, steps);
+    if (trackId === undefined) break;
+    if (isPlayable(trackId)) return steps;
+  }
+  return undefined;
+}
+
+/** Up to `count` playable tracks from `from` on, going in `direction`. */
+export function playableTracks(list, from, direction, count, isPlayable) {
+  const trackIds = [];
+  for (let steps = from; trackIds.length < count; steps += direction) {
+    steps = findTurn(list, steps, direction, isPlayable);
+    if (steps === undefined) break;
+    trackIds.push(trackAt(list, steps));
+  }
+  return trackIds;
+}
+
+export function positionIn(list) {
+  return isRandom(list) ? (list.shuffle?.positionMs ?? 0) : list.positionMs;
+}
+
+export function withPosition(list, positionMs) {
+  return isRandom(list)
+    ? { ...list, shuffle: { ...list.shuffle, positionMs } }
+    : { ...list, positionMs };
+}
+
+/** The list with its place at the top of the turn `steps` away. */
+export function moveBy(list, steps, draw) {
+  if (isRandom(list)) {
+    return { ...list, shuffle: moveShuffle(list.shuffle, steps, list.trackIds, draw) };
+  }
+  const lastTrackIndex = (list.lastTrackIndex + steps) % list.trackIds.length;
+  return { ...list, lastTrackIndex, positionMs: 0 };
+}
+
+export function withShuffle(list, draw) {
+  return list.shuffle ? list : { ...list, shuffle: newShuffle(list.trackIds, draw) };
+}
+
+/** The list with new tracks. Each place stays on its track, or moves to the next that remains. */
+export function withTracks(list, trackIds, draw) {
+  const indexes = new Map(trackIds.map((id, index) => [id, index]));
+  const inOrder = { ...list, order: "sequential", once: false };
+  const steps = findTurn(inOrder, 0, 1, (id) => indexes.has(id));
+  return {
+    ...list,
+    trackIds,
+    lastTrackIndex: steps === undefined ? 0 : indexes.get(trackAt(inOrder, steps)),
+    positionMs: steps === 0 ? list.positionMs : 0,
+    shuffle: list.shuffle && fitShuffle(list.shuffle, trackIds, draw),
+  };
+}
+
+/** The list with the place of its order at the top of `trackId`. */
+export function jumpTo(list, trackId, draw) {
+  if (!isRandom(list)) {
+    return { ...list, lastTrackIndex: list.trackIds.indexOf(trackId), positionMs: 0 };
+  }
+  const { shuffle } = withShuffle(list, draw);
+  return { ...list, shuffle: jumpShuffle(shuffle, trackId, list.trackIds, draw) };
+}
+
+/** The list with the place of its order forgotten. */
+export function startOver(list) {
+  return isRandom(list)
+    ? { ...list, shuffle: null }
+    : { ...list, lastTrackIndex: 0, positionMs: 0 };
+}

@@ -1,0 +1,32 @@
+import { toIso } from "../rules/calendar";
+import { nicknameProblem, tidyName } from "../rules/names";
+import { Refusal } from "../utils/Refusal";
+import { byId, newId, patchRow, upsertRow } from "../utils/rows";
+import { activeProfiles } from "./queries";
+import { withoutSchedules } from "./scheduleEdits";
+
+/** Adds a nickname, or edits the one with `draft.id`. Resolves to its id. */
+export async function saveProfile({ store, device }, draft) {
+  const id = draft.id ?? newId(device.random);
+  const nickname = tidyName(draft.nickname);
+  await store.commit(({ profiles }) => {
+    const others = activeProfiles(profiles).filter((profile) => profile.id !== id);
+    const problem = nicknameProblem(
+      nickname,
+      others.map((profile) => profile.nickname),
+    );
+    if (problem) throw new Refusal(problem, "nickname");
+    const createdAt = byId(profiles).get(id)?.createdAt ?? toIso(device.clock.now());
+    const profile = { id, nickname, colorHex: draft.colorHex, createdAt, deletedAt: null };
+    return { profiles: upsertRow(profiles, profile) };
+  });
+  return id;
+}
+
+/** Removes a nickname's schedules. Its row stays, marked deleted, to label its history. */
+export function deleteProfile({ store, device }, id) {
+  return store.commit((state) => ({
+    profiles: patchRow(state.profiles, id, { deletedAt: toIso(device.clock.now()) }),
+    ...withoutSchedules(state, (schedule) => schedule.profileId === id),
+  }));
+}

@@ -1,0 +1,3 @@
+import { PlaybackWake } from "./playbackWake";
+
+export const calls = { isActive: () => PlaybackWake.isInCall() };

@@ -1,0 +1,19 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Platform } from "react-native";
+
+// Providers label audio in many ways, or not at all. A trial load is the real test.
+const TYPES = Platform.select({
+  android: ["audio/*", "application/ogg", "application/octet-stream"],
+  default: ["*/*"],
+});
+
+/** Resolves to the picked `{ uri, name, size, mimeType }`, none if the user cancelled. */
+export async function pick() {
+  const { assets } = await getDocumentAsync({
+    type: TYPES,
+    multiple: true,
+    base64: false,
+    copyToCacheDirectory: false,
+  });
+  return assets ?? [];
+}

@@ -1,0 +1,139 @@
+// expo-audio's playlist: the one kind of player with next and previous on the lock screen.
+// Once it plays, items are only added or removed after the current one. Any other change restarts
+// the track on iOS, and on Android shifts the index that tells which track is playing.
+import { createAudioPlaylist, setAudioModeAsync } from "expo-audio";
+import { SECOND_MS } from "../constants/time";
+import { withTimeLimit } from "../utils/timeLimit";
+import { statusOf } from "./playlistStatus";
+
+const SEEK_LIMIT_MS = 2 * SECOND_MS;
+const LOCK_SCREEN_BUTTONS = {
+  showNextTrack: true,
+  showPreviousTrack: true,
+  showSeekForward: false,
+  showSeekBackward: false,
+};
+
+let loaded = null;
+let interruptionMode = null;
+let onChange = () => {};
+
+function toSource({ uri }) {
+  return { uri };
+}
+
+function unload() {
+  if (!loaded) return;
+  const { playlist, subscription } = loaded;
+  loaded = null;
+  subscription.remove();
+  // Destroying a playlist does not stop its sound.
+  playlist.pause();
+  playlist.destroy();
+  playlist.release();
+}
+
+function seek(positionMs) {
+  return withTimeLimit(loaded.playlist.seekTo(positionMs / SECOND_MS), SEEK_LIMIT_MS);
+}
+
+export const speaker = {
+  unload,
+  seek,
+
+  onChange(listener) {
+    onChange = listener;
+  },
+
+  /** Builds a new, silent playlist of `{ id, uri }` items. One that had an error never plays again. */
+  async load({ before, current, positionMs }) {
+    unload();
+    // The current track goes in first, so that an error while loading can only be its own.
+    const playlist = createAudioPlaylist({ sources: [toSource(current)] });
+    const own = { playlist, items: [...before, current], index: before.length, volume: 1 };
+    own.subscription = playlist.addListener("playlistStatusUpdate", (status) => {
+      own.failed ||= Boolean(status.error);
+      if (status.didJustFinish) own.finishedAt = status.currentIndex;
+      onChange();
+    });
+    loaded = own;
+    before.forEach((item, index) => playlist.insert(toSource(item), index));
+    if (positionMs > 0) await seek(positionMs);
+  },
+
+  /** Sets what follows the current track. False if playback has moved on since the last `read`. */
+  queueAfter(upcoming) {
+    const { playlist, items, index } = loaded;
+    if (playlist.currentIndex !== index) return false;
+    let kept = 0;
+    while (kept < upcoming.length && items[index + 1 + kept]?.id === upcoming[kept].id) kept += 1;
+    while (items.length > index + 1 + kept) {
+      items.pop();
+      playlist.remove(items.length);
+    }
+    for (const item of upcoming.slice(kept)) {
+      items.push(item);
+      playlist.add(toSource(item));
+    }
+    return true;
+  },
+
+  /** What the speaker is doing. `moved` counts the tracks it has gone on or back since last asked. */
+  read() {
+    const status = statusOf(loaded.playlist);
+    const moved = status.currentIndex - loaded.index;
+    loaded.index = status.currentIndex;
+    return {
+      moved,
+      trackId: loaded.items[loaded.index].id,
+      atQueueStart: loaded.index === 0,
+      positionMs: Math.max(0, Math.round(status.currentTime * SECOND_MS)),
+      durationMs: Math.max(0, Math.round(status.duration * SECOND_MS)),
+      playing: status.playing,
+      buffering: status.isBuffering,
+      finished: loaded.finishedAt === loaded.index,
+      failed: Boolean(loaded.failed || status.error),
+      uptimeMs: performance.now(),
+    };
+  },
+
+  /** May do nothing, with no error. Never call it during a call: a new mode turns speakerphone on. */
+  async play({ withFocus }) {
+    const wanted = withFocus ? "doNotMixPersistent" : "mixWithOthers";
+    if (wanted !== interruptionMode) {
+      // Fields that are left out fall back to their defaults, so all are sent each time.
+      await setAudioModeAsync({
+        interruptionMode: wanted,
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+      });
+      interruptionMode = wanted;
+    }
+    loaded.playlist.play();
+  },
+
+  pause: () => loaded?.playlist.pause(),
+
+  /** False when nothing is queued on that side. */
+  skip(direction) {
+    if (!loaded.items[loaded.index + direction]) return false;
+    loaded.playlist.skipTo(loaded.index + direction);
+    return true;
+  },
+
+  setVolume(volume) {
+    if (volume !== loaded.volume) loaded.playlist.volume = volume;
+    loaded.volume = volume;
+  },
+
+  /** Activating twice would rebuild the media session, so later calls only update it. */
+  describe(metadata) {
+    const description = JSON.stringify(metadata);
+    if (!loaded.description) {
+      loaded.playlist.setActiveForLockScreen(true, metadata, LOCK_SCREEN_BUTTONS);
+    } else if (description !== loaded.description) {
+      loaded.playlist.updateLockScreenMetadata(metadata);
+    }
+    loaded.description = description;
+  },
+};

@@ -1,0 +1,11 @@
+import { Linking, Platform } from "react-native";
+import { PlaybackWake } from "./playbackWake";
+
+export const system = {
+  name: "android",
+  maker: () => Platform.constants.Manufacturer,
+  allowsExactAlarms: () => PlaybackWake.canScheduleExactAlarms(),
+  openAlarmSettings: () => PlaybackWake.openAlarmSettings(),
+  openBatterySettings: () => PlaybackWake.openBatterySettings(),
+  openAppSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,55 @@
+// Bundles the app from index.js as Android resolves it. Each run of the bundle is a cold start.
+import { compileFunction } from "node:vm";
+import { buildSync } from "esbuild";
+
+const ENTRY = `
+  import "./index";
+  export { runtime } from "./runtime";
+  export const loadEdits = () => ({
+    ...require("./storage/holidays"),
+    ...require("./storage/occurrenceEdits"),
+    ...require("./storage/profileEdits"),
+    ...require("./storage/queries"),
+    ...require("./storage/scheduleEdits"),
+    ...require("./storage/settingsEdits"),
+    ...require("./storage/trackEdits"),
+    ...require("./storage/trackImport"),
+  });
+`;
+const FAKED = ["react", "react-native", "react-native-*", "expo", "expo-*", "@react-native-*"];
+
+let compiled;
+
+function compile() {
+  const { outputFiles } = buildSync({
+    stdin: { contents: ENTRY, resolveDir: process.cwd() },
+    bundle: true,
+    write: false,
+    format: "cjs",
+    resolveExtensions: [".android.js", ".js"],
+    external: [...FAKED, "./App", "../assets/holidays.json"],
+    define: {
+      "Date.now": "fakeSystem.now",
+      "Math.random": "fakeSystem.random",
+      "performance.now": "fakeSystem.uptime",
+      setTimeout: "fakeSystem.setTimeout",
+      clearTimeout: "fakeSystem.clearTimeout",
+      ErrorUtils: "fakeSystem.ErrorUtils",
+    },
+  });
+  return compileFunction(outputFiles[0].text, ["module", "require", "fakeSystem"], {
+    filename: "android-bundle.js",
+  });
+}
+
+/** Runs index.js. Returns `{ runtime, loadEdits }`. */
+export function runBundle(libraries, system) {
+  compiled ??= compile();
+  const module = {};
+  const require = (name) => {
+    if (!(name in libraries)) throw new Error(`A start with no screen loaded ${name}`);
+    return libraries[name];
+  };
+  compiled(module, require, system);
+  return module.exports;
+}

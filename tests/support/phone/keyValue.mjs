@@ -1,0 +1,44 @@
+// The size of Android's CursorWindow: a larger value is written, and then cannot be read.
+const READABLE_BYTES = 2 * 1024 * 1024;
+
+/**
+ * An in-memory AsyncStorage. `failRead(key)` and `failWrite(pairs)` may be set to return true for
+ * calls that should throw; `failRead` gets null when the keys are listed.
+ */
+export function createKeyValue(entries = {}) {
+  const values = new Map(Object.entries(entries));
+  const keyValue = {
+    values,
+    reads: [],
+    failRead: () => false,
+    failWrite: () => false,
+
+    async getAllKeys() {
+      if (keyValue.failRead(null)) throw new Error("Database Error");
+      return [...values.keys()];
+    },
+
+    async getItem(key) {
+      const value = values.get(key) ?? null;
+      keyValue.reads.push(key);
+      if (keyValue.failRead(key)) throw new Error("Database Error");
+      if (value?.length * 3 > READABLE_BYTES && Buffer.byteLength(value) > READABLE_BYTES) {
+        throw new Error("Row too big to fit into CursorWindow");
+      }
+      return value;
+    },
+
+    /** One transaction: all of it is stored, or none. */
+    async multiSet(pairs) {
+      if (keyValue.failWrite(pairs)) throw new Error("database or disk is full");
+      for (const [key, value] of pairs) values.set(key, value);
+    },
+
+    setItem: (key, value) => keyValue.multiSet([[key, value]]),
+
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+  return keyValue;
+}

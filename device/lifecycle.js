@@ -14,6 +14,9 @@ export const lifecycle = {
     return () => subscription.remove();
   },
 
+  /** Only a browser tab can be closed from outside the app's own navigation. */
+  askBeforeClosing: () => () => {},
+
   /** `record` gets to finish before the usual handler, which may end the process. */
   onUncaughtError(record) {
     const usualHandler = ErrorUtils.getGlobalHandler();

@@ -18,6 +18,12 @@ export const lifecycle = {
     return () => document.removeEventListener("visibilitychange", onChange);
   },
 
+  askBeforeClosing() {
+    const ask = (event) => event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  },
+
   onUncaughtError(record) {
     window.addEventListener("error", (event) => record(event.error ?? event.message));
     window.addEventListener("unhandledrejection", (event) => record(event.reason));

@@ -11,6 +11,7 @@ export function statusOf(playlist) {
     ...status,
     playing: media.ended ? status.playing : !media.paused,
     isBuffering: !media.ended && media.readyState < HAVE_FUTURE_DATA,
+    isLoaded: media.readyState > 0,
     error: media.error,
   };
 }

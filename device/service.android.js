@@ -39,6 +39,6 @@ export const service = {
     const tasks = pendingTasks;
     [pendingTasks, askedAt] = [[], -Infinity];
     for (const finishTask of tasks) finishTask();
-    PlaybackWake.setTaskRunning(false);
+    if (tasks.length > 0) PlaybackWake.setTaskRunning(false);
   },
 };

@@ -91,6 +91,7 @@ export const speaker = {
       durationMs: Math.max(0, Math.round(status.duration * SECOND_MS)),
       playing: status.playing,
       buffering: status.isBuffering,
+      stopped: !status.isLoaded && !status.isBuffering,
       finished: loaded.finishedAt === loaded.index,
       failed: Boolean(loaded.failed || status.error),
       uptimeMs: performance.now(),

@@ -114,13 +114,13 @@ export function createCursor({ store, device }, program, restoredPlace) {
 
     /** What follows the current track until the list loops or reshuffles; at its end, the next pass. */
     remaining() {
+      if (!program.read()) return [];
       const [current, from] = orderChanged()
         ? [program.read(), 0]
         : [list(), (targetSteps() ?? 0) + 1];
       const count = turnsLeft(current) > from ? turnsLeft(current) - from : current.trackIds.length;
-      return Array.from({ length: count }, (_, index) => trackAt(current, from + index)).filter(
-        isPlayable,
-      );
+      const turns = Array.from({ length: count }, (_, index) => trackAt(current, from + index));
+      return [...new Set(turns)].filter(isPlayable);
     },
 
     markHeard(trackId) {

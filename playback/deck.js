@@ -94,6 +94,11 @@ export function createDeck({ store, device }, cursor) {
     reading: () => reading,
     failCurrent: () => failTrack(reading.trackId),
 
+    /** A Stop from a headset or a car leaves a playlist that no `play()` can start. */
+    reloadIfStopped() {
+      stale ||= heard && reading.stopped;
+    },
+
     /** Reads the speaker. Returns how long it has sounded since the last reading. */
     observe({ follow }) {
       if (!reading) return 0;

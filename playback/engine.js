@@ -10,7 +10,6 @@ import { createLineup } from "./lineup";
 import { faultNotice, sessionNotice } from "./notices";
 import { createWakePlan } from "./wakePlan";
 
-const LONGEST_SLEEP_MS = MINUTE_MS / 2;
 const RETRY_AFTER_ERROR_MS = 10 * SECOND_MS;
 
 function isSameView(a, b) {
@@ -33,6 +32,7 @@ export function createEngine({ store, device, crashReporter }) {
   const announcedFaults = new Set();
   const reportedErrors = new Set();
   let view = null;
+  let listed = null;
   let timer = null;
   let runQueued = false;
   let wakeUnanswered = false;
@@ -54,9 +54,21 @@ export function createEngine({ store, device, crashReporter }) {
     events.emit("change");
   }
 
+  /** The ids of the tracks to come, worked out only when asked for and when they can have changed. */
+  function remaining() {
+    const { schedules, tracks } = store.get();
+    if (!isSameView(listed?.basis, { view, schedules, tracks })) {
+      const trackIds = (view?.trackId && lineup.session()?.remaining()) || [];
+      listed = { basis: { view, schedules, tracks }, trackIds };
+    }
+    return listed.trackIds;
+  }
+
   function sleepFor(ms) {
     clock.clearTimeout(timer);
-    timer = clock.setTimeout(requestRun, Math.max(0, Math.min(ms, LONGEST_SLEEP_MS)));
+    // Every minute at least: the watchdog is pushed on, and the screens learn the time.
+    const untilNextMinute = MINUTE_MS - (clock.now() % MINUTE_MS);
+    timer = clock.setTimeout(requestRun, Math.max(0, Math.min(ms, untilNextMinute)));
   }
 
   async function announceFaults() {
@@ -165,7 +177,7 @@ export function createEngine({ store, device, crashReporter }) {
     /** The running session, or null. The same object until something in it changes. */
     view: () => view,
     reading: () => lineup.session()?.reading() ?? null,
-    remaining: () => (view?.trackId && lineup.session()?.remaining()) || [],
+    remaining,
 
     /** Resolves after the first run. Nothing is read until this copy of the app is the only one. */
     start() {

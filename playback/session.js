@@ -77,6 +77,7 @@ export function createSession(app, program, live) {
 
   /** Makes the speaker do what it should. Resolves to "ended" or "failed" if it has no more to play. */
   async function drive(endsAt) {
+    if (transport.isAboutToStart()) deck.reloadIfStopped();
     const cued = await deck.cue();
     if (cued === "ended" || cued === "failed") return cued;
     if (cued !== "unchanged") transport.reloaded();

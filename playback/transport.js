@@ -58,11 +58,15 @@ export function createTransport({ speaker, calls, clock }, { paused }) {
         blocked = false;
       } else if (phase === "sounding" && !reading.playing) {
         if (calls.isActive()) return enter("call");
+        // iOS does not count buffering as playing.
+        if (reading.buffering) return enter("starting");
         enter("paused");
         unexplained = true;
         if (clock.uptime() - excusedAt <= CAUSE_WINDOW_MS) enter("ready");
       }
     },
+
+    isAboutToStart: () => phase === "ready",
 
     /** A newly loaded speaker is silent until it is asked. */
     reloaded() {

@@ -1,4 +1,5 @@
 import { isRealDate, yearOf } from "../rules/calendar";
+import { formatCount } from "../utils/format";
 import { Refusal } from "../utils/Refusal";
 import { upsertRow } from "../utils/rows";
 import { settingsOf } from "./queries";
@@ -8,9 +9,31 @@ export function holidayRegionOf(state, device) {
   return settingsOf(state).holidayRegion ?? device.holidays.deviceRegion();
 }
 
-export function holidaysAreCurrent(state, region, today) {
+function holidaysAreCurrent(state, region, today) {
   const { holidaysFetchedRegion, holidaysFetchedYear } = settingsOf(state);
   return !region || (holidaysFetchedRegion === region && holidaysFetchedYear === yearOf(today));
+}
+
+/** The regions that can be chosen: none if the bundled file cannot be read. */
+export function holidayRegions(device) {
+  try {
+    return device.holidays.regions();
+  } catch {
+    return [];
+  }
+}
+
+/** What Settings says of the public holidays in force. */
+export function holidayStatus(state, region, today) {
+  if (!region) return "Choose one to skip its public holidays.";
+  if (!holidaysAreCurrent(state, region, today)) return "Using saved holidays";
+  const year = yearOf(today);
+  const days = state.holidays.filter(
+    (row) => row.source === "provider" && yearOf(row.date) === year,
+  );
+  return days.length > 0
+    ? `${formatCount(days.length, "public holiday")} in ${year}`
+    : `No holiday data for this region in ${year}. Add dates below.`;
 }
 
 /** Reads the bundled file when the year or the region has changed. On failure the cache stays. */

@@ -32,6 +32,8 @@ const SETTINGS = {
   bootRefusalMs: 0,
   /** Android often leaves an idle process alive. */
   keepsIdleProcess: false,
+  /** Some document providers give no lasting access. */
+  offersGrants: true,
   picked: null,
   holidayFile: () => JSON.parse(readFileSync("assets/holidays.json", "utf8")),
 };

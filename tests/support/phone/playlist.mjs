@@ -164,6 +164,12 @@ export class FakePlaylist {
     this.#settle();
   }
 
+  /** A headset's or a car's Stop: idle, with no error. */
+  stopFromOutside() {
+    this.#state = "idle";
+    this.#settle();
+  }
+
   addListener(event, listener) {
     this.#listeners.set(event, listener);
     return { remove: () => this.#listeners.delete(event) };

@@ -118,7 +118,7 @@ export function createWakeSystem(phone) {
       utcOffsetMinutes: (instant) => phone.offsetAt(instant),
       isInCall: () => phone.inCall,
       countGrants: () => phone.files.grants.size,
-      takeGrant: (uri) => Boolean(phone.files.grants.add(uri)),
+      takeGrant: (uri) => phone.offersGrants && Boolean(phone.files.grants.add(uri)),
       releaseGrant: (uri) => phone.files.grants.delete(uri),
       openAlarmSettings: () => phone.openedSettings.push("alarms"),
       openBatterySettings: () => phone.openedSettings.push("battery"),

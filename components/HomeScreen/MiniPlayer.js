@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { GAP, TOUCH_SIZE } from "../../constants/spacing";
+import { STATUSES } from "../../constants/statuses";
+import { useStored } from "../../hooks/shared/useStored";
+import { nicknameOf, titleOf } from "../../storage/queries";
+import RowCard from "../../ui/RowCard";
+import PlayPauseButton from "../shared/PlayPauseButton";
+import TrackProgress from "./TrackProgress";
+
+export default function MiniPlayer({ session }) {
+  const navigation = useNavigation();
+  const state = useStored();
+  const title = session.trackId ? titleOf(state, session.trackId) : session.label;
+  const { label, tone } = STATUSES[session.state];
+  return (
+    <RowCard
+      tone={tone}
+      title={title}
+      subtitle={`${nicknameOf(state, session.profileId)} · ${label}`}
+      aria-label={`Open the player: ${title}`}
+      onPress={() => navigation.navigate("Player")}
+      trailing={
+        <View style={styles.button}>
+          <PlayPauseButton session={session} disc={TOUCH_SIZE} />
+        </View>
+      }
+    >
+      <TrackProgress />
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingRight: GAP.gutter } });

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Menu } from "react-native-paper";
+import GlyphButton from "../../ui/GlyphButton";
+
+const ITEMS = [
+  { route: "Profiles", title: "Nicknames", icon: "people-outline" },
+  { route: "Library", title: "Audio library", icon: "musical-notes-outline" },
+  { route: "Settings", title: "Settings", icon: "settings-outline" },
+];
+
+export default function OverflowMenu() {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function go(route) {
+    setIsOpen(false);
+    navigation.navigate(route);
+  }
+
+  return (
+    <Menu
+      visible={isOpen}
+      onDismiss={() => setIsOpen(false)}
+      anchorPosition="bottom"
+      anchor={<GlyphButton icon="ellipsis-vertical" label="Menu" onPress={() => setIsOpen(true)} />}
+    >
+      {ITEMS.map(({ route, title, icon }) => (
+        <Menu.Item key={route} title={title} leadingIcon={icon} onPress={() => go(route)} />
+      ))}
+    </Menu>
+  );
+}

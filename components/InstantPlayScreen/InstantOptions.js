@@ -1,0 +1,66 @@
+import { Divider } from "react-native-paper";
+import { ORDER_CHOICES } from "../../constants/statuses";
+import ButtonRow from "../../ui/ButtonRow";
+import Cell from "../../ui/Cell";
+import ChoiceChips from "../../ui/ChoiceChips";
+import Field from "../../ui/Field";
+import Label from "../../ui/Label";
+import Strip from "../../ui/Strip";
+import ToggleRow from "../../ui/ToggleRow";
+import NicknameChips from "../shared/NicknameChips";
+import TimeField from "../shared/TimeField";
+
+const TABS = { tracks: "Tracks", schedule: "From schedule" };
+
+export default function InstantOptions({ instant }) {
+  const { form, change } = instant;
+  const hasEnd = form.endMinute !== null;
+  return (
+    <>
+      <Field label="Nickname">
+        <NicknameChips
+          scrolls
+          value={form.profileId}
+          onChange={(profileId) => change({ profileId })}
+        />
+      </Field>
+      <Field label="Order">
+        <ChoiceChips
+          label="Order"
+          choices={ORDER_CHOICES}
+          value={form.order}
+          onChange={(order) => change({ order })}
+        />
+      </Field>
+      <ToggleRow
+        label="Set an end time"
+        note={hasEnd ? "The list loops until then." : "Without one, the list plays once."}
+        value={hasEnd}
+        onChange={instant.setHasEnd}
+      />
+      {hasEnd && (
+        <ButtonRow>
+          <TimeField
+            label="End time"
+            minute={form.endMinute}
+            onChange={(endMinute) => change({ endMinute })}
+          />
+        </ButtonRow>
+      )}
+      {instant.endsTomorrow && <Label>Ends tomorrow.</Label>}
+      <Divider />
+      <Strip role="tablist">
+        {Object.entries(TABS).map(([tab, text]) => (
+          <Cell
+            key={tab}
+            role="tab"
+            aria-selected={tab === form.tab}
+            text={text}
+            chosen={tab === form.tab}
+            onPress={() => change({ tab })}
+          />
+        ))}
+      </Strip>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { GAP } from "../../constants/spacing";
+import { useApp } from "../../context/AppContext";
+import { useStored } from "../../hooks/shared/useStored";
+import { minuteAt } from "../../rules/calendar";
+import { nicknameOf, titleOf } from "../../storage/queries";
+import Label from "../../ui/Label";
+import Stack from "../../ui/Stack";
+import { formatTimeOfDay } from "../../utils/format";
+
+const HOLD_UPS = {
+  paused: "Paused",
+  waiting: "Waiting for the call to end",
+  blocked: "Tap to play",
+};
+
+export default function NowPlaying({ session }) {
+  const { clock } = useApp().device;
+  const state = useStored();
+  const until = session.endsAt
+    ? `Until ${formatTimeOfDay(minuteAt(session.endsAt, clock.offsetAt), clock.uses24Hours())}`
+    : "Until the list ends";
+
+  return (
+    <Stack gap="tight">
+      <Label centred>{`${session.label} · ${nicknameOf(state, session.profileId)}`}</Label>
+      <Label centred>{[until, HOLD_UPS[session.state]].filter(Boolean).join(" · ")}</Label>
+      <Label kind="heading" centred numberOfLines={3} style={styles.title}>
+        {session.trackId ? titleOf(state, session.trackId) : "Looking for a track"}
+      </Label>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ title: { paddingTop: GAP.large } });

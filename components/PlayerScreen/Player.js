@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { useApp } from "../../context/AppContext";
+import { useEmitted } from "../../hooks/shared/useEmitted";
+import { useSession } from "../../hooks/shared/usePlayback";
+import { useStored } from "../../hooks/shared/useStored";
+import ActionButton from "../../ui/ActionButton";
+import CardList from "../../ui/CardList";
+import EmptyState from "../../ui/EmptyState";
+import Label from "../../ui/Label";
+import Page from "../../ui/Page";
+import { byId } from "../../utils/rows";
+import TrackCard from "../shared/TrackCard";
+import NowPlaying from "./NowPlaying";
+import PlayerControls from "./PlayerControls";
+import SeekBar from "./SeekBar";
+
+export default function Player() {
+  const { engine } = useApp();
+  const navigation = useNavigation();
+  const session = useSession();
+  const library = byId(useStored().tracks);
+  const remaining = useEmitted(engine.events, engine.remaining);
+
+  if (!session) {
+    return (
+      <EmptyState icon="musical-notes-outline" title="Nothing is playing">
+        <ActionButton kind="main" onPress={() => navigation.popToTop()}>
+          Back to Home
+        </ActionButton>
+      </EmptyState>
+    );
+  }
+  return (
+    <Page>
+      <CardList
+        items={remaining}
+        keyOf={(id) => id}
+        renderRow={(id) => <TrackCard track={library.get(id)} icon="musical-note-outline" />}
+        header={
+          <>
+            <NowPlaying session={session} />
+            <SeekBar />
+            <PlayerControls session={session} />
+            <Label kind="heading">
+              {remaining.length > 0 ? "Up next" : "This is the last track"}
+            </Label>
+          </>
+        }
+      />
+    </Page>
+  );
+}

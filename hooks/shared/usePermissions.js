@@ -1,0 +1,23 @@
+import { useCallback, useEffect, useState } from "react";
+import { useApp } from "../../context/AppContext";
+
+/** What the system allows, read again whenever the user comes back to the app. */
+export function usePermissions() {
+  const { device } = useApp();
+  const [allowed, setAllowed] = useState({ exactAlarms: true, notifications: true });
+
+  const check = useCallback(
+    () =>
+      device.notices.areAllowed().then((notifications) => {
+        setAllowed({ notifications, exactAlarms: device.system.allowsExactAlarms() });
+      }),
+    [device],
+  );
+
+  useEffect(() => {
+    check();
+    return device.lifecycle.onReturn(check);
+  }, [check, device]);
+
+  return allowed;
+}

@@ -1,0 +1,5 @@
+import BatteryHelp from "../components/BatteryHelpScreen/BatteryHelp";
+
+export default function BatteryHelpScreen() {
+  return <BatteryHelp />;
+}

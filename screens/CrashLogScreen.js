@@ -1,0 +1,5 @@
+import CrashLog from "../components/CrashLogScreen/CrashLog";
+
+export default function CrashLogScreen() {
+  return <CrashLog />;
+}

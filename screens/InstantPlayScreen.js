@@ -1,0 +1,5 @@
+import InstantPlay from "../components/InstantPlayScreen/InstantPlay";
+
+export default function InstantPlayScreen() {
+  return <InstantPlay />;
+}

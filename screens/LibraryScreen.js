@@ -1,0 +1,5 @@
+import Library from "../components/LibraryScreen/Library";
+
+export default function LibraryScreen() {
+  return <Library />;
+}

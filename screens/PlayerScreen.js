@@ -1,0 +1,5 @@
+import Player from "../components/PlayerScreen/Player";
+
+export default function PlayerScreen() {
+  return <Player />;
+}

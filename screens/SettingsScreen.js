@@ -1,0 +1,5 @@
+import Preferences from "../components/SettingsScreen/Preferences";
+
+export default function SettingsScreen() {
+  return <Preferences />;
+}

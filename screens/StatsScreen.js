@@ -1,0 +1,5 @@
+import Stats from "../components/StatsScreen/Stats";
+
+export default function StatsScreen() {
+  return <Stats />;
+}

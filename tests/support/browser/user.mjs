@@ -1,0 +1,130 @@
+// A person using the browser build on a phone-sized screen in Seoul.
+import { installProbe } from "./probe.mjs";
+
+const ZONE = { timezoneId: "Asia/Seoul", offset: "+09:00" };
+const WEEK = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
+
+/** A wall time in Seoul, `day` days after Monday 2027-01-04. */
+export function seoul(day, time) {
+  const date = new Date(Date.UTC(2027, 0, 4 + day)).toISOString().slice(0, 10);
+  return Date.parse(`${date}T${time.padEnd(8, ":00")}${ZONE.offset}`);
+}
+
+export async function openApp(browser, url, { at = seoul(0, "06:00"), ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 360, height: 740 },
+    timezoneId: ZONE.timezoneId,
+    locale: "en-GB",
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  await context.addInitScript(installProbe, at);
+  const page = await context.newPage();
+  const user = actionsOn(page);
+  page.on("pageerror", (error) => user.pageErrors.push(error.message));
+  page.on("request", (request) => {
+    const isOwn = [url, "blob:", "data:"].some((start) => request.url().startsWith(start));
+    if (!isOwn) user.outsideRequests.push(request.url());
+  });
+  await page.goto(url);
+  return user;
+}
+
+function actionsOn(page) {
+  // Screens under the top one stay in the page, hidden.
+  const shown = (locator) => locator.filter({ visible: true });
+  const role = (kind, name) => shown(page.getByRole(kind, { name, exact: true }));
+
+  const user = {
+    page,
+    role,
+    pageErrors: [],
+    outsideRequests: [],
+    text: (text) => shown(page.getByText(text)),
+    part: (testId) => shown(page.getByTestId(testId)),
+    see: (text) => user.text(text).first().waitFor(),
+    tap: (name, kind = "button") => role(kind, name).last().click(),
+    type: (label, value) => shown(page.getByLabel(label, { exact: true })).fill(value),
+    close: () => page.context().close(),
+
+    setClock: (instant) => page.evaluate((to) => window.probe.setClock(to), instant),
+    skipAhead: (seconds) => page.evaluate((ms) => window.probe.skipAhead(ms), seconds * 1000),
+    sound: () => page.evaluate(() => window.probe.sound()),
+    starts: () => page.evaluate(() => window.probe.starts),
+    waitForSilence: () => page.waitForFunction(() => !window.probe.sound()),
+
+    /** Resolves to what is sounding, once its position has been seen to advance. */
+    async hear(title) {
+      const advancing = (wanted) => {
+        const sound = window.probe.sound();
+        const start = window.probe.starts.at(-1);
+        const fits = sound && (!wanted || sound.title === wanted);
+        return fits && sound.seconds > start?.offset + 0.2 && { ...sound, offset: start.offset };
+      };
+      return (await page.waitForFunction(advancing, title)).jsonValue();
+    },
+
+    async goHome() {
+      while (await role("button", "Back").count()) await user.tap("Back");
+    },
+
+    async goTo(name) {
+      await user.goHome();
+      if (["Play now", "Day view", "Stats"].includes(name)) return user.tap(name);
+      await user.tap("Menu");
+      await user.tap(name, "menuitem");
+      await page.getByRole("menuitem").first().waitFor({ state: "detached" });
+    },
+
+    async addNickname(nickname) {
+      await user.goTo("Nicknames");
+      await user.tap("Add nickname");
+      await user.type("Nickname", nickname);
+      await user.tap("Save");
+    },
+
+    async pickFiles(files) {
+      const chooser = page.waitForEvent("filechooser");
+      await user.tap("Add files");
+      await (await chooser).setFiles(files);
+    },
+
+    async addFiles(files) {
+      await user.goTo("Audio library");
+      await user.pickFiles(files);
+      await user.see(/tracks? added/);
+    },
+
+    /** Fills in a new schedule. With no `tracks` it takes the whole library. */
+    async fillSchedule({ nickname, name = "", start, end, days, tracks, order, switches = [] }) {
+      await user.goHome();
+      await user.tap("Create schedule");
+      if (nickname) await user.tap(nickname, "radio");
+      await user.type("Name (optional)", name);
+      if (start) await user.type("Start time", start);
+      if (end) await user.type("End time", end);
+      for (const day of days ? WEEK : []) {
+        const isOn = (await role("checkbox", day).getAttribute("aria-checked")) === "true";
+        if (isOn !== days.includes(day)) await user.tap(day, "checkbox");
+      }
+      if (order) await user.tap(order, "radio");
+      for (const label of switches) await user.tap(label, "switch");
+      await user.tap("Choose tracks");
+      if (!tracks) await user.tap("Select all");
+      for (const title of tracks ?? []) await user.tap(new RegExp(`^${title}`), "checkbox");
+      await user.tap(/^Use \d+ track/);
+    },
+
+    async addSchedule(schedule) {
+      await user.fillSchedule(schedule);
+      await user.tap("Save");
+      await role("heading", "Day view").waitFor();
+    },
+
+    async openPlayer() {
+      await user.goHome();
+      await user.tap(/^Open the player/);
+    },
+  };
+  return user;
+}

@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+import { CORNER } from "../constants/corners";
+import { PALETTE, TONES } from "../constants/palette";
+import { GAP } from "../constants/spacing";
+import { TYPE_WEIGHT } from "../constants/typeWeights";
+import Label from "./Label";
+
+export default function Pill({ tone = "plain", children }) {
+  return (
+    <Label kind="note" centred style={[styles.pill, { color: TONES[tone].accent }]}>
+      {children}
+    </Label>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: GAP.small,
+    paddingVertical: GAP.hair,
+    borderRadius: CORNER.box,
+    overflow: "hidden",
+    backgroundColor: PALETTE.well,
+    fontWeight: TYPE_WEIGHT.firm,
+  },
+});

@@ -19,7 +19,7 @@ import ScheduleEditorScreen from "./screens/ScheduleEditorScreen";
 import SettingsScreen from "./screens/SettingsScreen";
 import StatsScreen from "./screens/StatsScreen";
 import GlyphButton from "./ui/GlyphButton";
-import { navigationTheme } from "./ui/theme";
+import { headerTitleStyle, navigationTheme } from "./ui/theme";
 
 preventAutoHideAsync();
 
@@ -29,6 +29,7 @@ function headerOptions({ navigation }) {
   return {
     animation: "fade",
     headerShadowVisible: false,
+    headerTitleStyle,
     headerLeft: ({ canGoBack }) =>
       canGoBack && (
         <GlyphButton icon="arrow-back-outline" label="Back" onPress={() => navigation.goBack()} />

@@ -3,7 +3,7 @@ export const PALETTE = {
   page: "#0b7285",
   bar: "#084f5c",
   card: "#092e34",
-  raised: "#12454e",
+  raised: "#0d3d46",
   text: "#f3fafb",
   softText: "#dff1f4",
   cardSoftText: "#b4d3d9",
@@ -13,7 +13,7 @@ export const PALETTE = {
   divider: "rgba(255, 255, 255, 0.24)",
   glass: "rgba(255, 255, 255, 0.2)",
   well: "rgba(255, 255, 255, 0.09)",
-  scrim: "rgba(0, 0, 0, 0.6)",
+  scrim: "rgba(0, 0, 0, 0.78)",
   danger: "#ffa8a8",
 };
 

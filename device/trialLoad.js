@@ -9,9 +9,10 @@ export async function tryLoading(uri) {
   const player = createAudioPlayer({ uri });
   let subscription;
   const outcome = new Promise((resolve) => {
-    const judge = (status) => (status.error || status.isLoaded) && resolve(status);
-    subscription = player.addListener("playbackStatusUpdate", judge);
-    judge(player.currentStatus);
+    // Events only: on the web, `currentStatus` says "loaded" from the start.
+    subscription = player.addListener("playbackStatusUpdate", (status) => {
+      if (status.error || status.isLoaded) resolve(status);
+    });
   });
   const status = await withTimeLimit(outcome, LIMIT_MS);
   subscription.remove();

@@ -36,6 +36,7 @@ export function createEngine({ store, device, crashReporter }) {
   let timer = null;
   let runQueued = false;
   let wakeUnanswered = false;
+  let tasksAwaitingRun = 0;
 
   /** For work whose failure must not stop the sound. Each error is logged once, not at every tick. */
   async function attempt(work) {
@@ -129,7 +130,7 @@ export function createEngine({ store, device, crashReporter }) {
       }
       if (!view) await store.settled();
       await attempt(announceFaults);
-      if (!view) await attempt(service.release);
+      if (!view && tasksAwaitingRun === 0) await attempt(service.release);
     });
   }
 
@@ -197,8 +198,10 @@ export function createEngine({ store, device, crashReporter }) {
     /** The playback service's task. It stays pending, and the service with it, while a session lives. */
     serviceTask() {
       return new Promise((release) => {
+        attempt(() => service.adopt(release));
+        tasksAwaitingRun += 1;
         run(() => {
-          service.adopt(release);
+          tasksAwaitingRun -= 1;
           return lookAfresh();
         });
       });

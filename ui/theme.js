@@ -1,6 +1,8 @@
 import { DarkTheme } from "@react-navigation/native";
 import { MD3DarkTheme } from "react-native-paper";
 import { PALETTE } from "../constants/palette";
+import { TYPE_SIZE } from "../constants/typeSizes";
+import { TYPE_WEIGHT } from "../constants/typeWeights";
 
 export const paperTheme = {
   ...MD3DarkTheme,
@@ -24,8 +26,14 @@ export const paperTheme = {
     inverseOnSurface: PALETTE.ink,
     inversePrimary: PALETTE.bar,
     backdrop: PALETTE.scrim,
-    elevation: { ...MD3DarkTheme.colors.elevation, level2: PALETTE.card, level3: PALETTE.card },
+    elevation: { ...MD3DarkTheme.colors.elevation, level2: PALETTE.card, level3: PALETTE.raised },
   },
+};
+
+export const headerTitleStyle = {
+  fontFamily: paperTheme.fonts.default.fontFamily,
+  fontSize: TYPE_SIZE.heading,
+  fontWeight: TYPE_WEIGHT.firm,
 };
 
 export const navigationTheme = {

@@ -18,13 +18,13 @@ export default function OverflowMenu() {
     navigation.navigate(route);
   }
 
+  const button = (
+    <GlyphButton icon="ellipsis-vertical" label="Menu" onPress={() => setIsOpen(true)} />
+  );
+  // A closed Menu takes the browser's focus when it mounts.
+  if (!isOpen) return button;
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      anchorPosition="bottom"
-      anchor={<GlyphButton icon="ellipsis-vertical" label="Menu" onPress={() => setIsOpen(true)} />}
-    >
+    <Menu visible anchor={button} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
       {ITEMS.map(({ route, title, icon }) => (
         <Menu.Item key={route} title={title} leadingIcon={icon} onPress={() => go(route)} />
       ))}

@@ -20,7 +20,7 @@ export default function ChooseTracks({ trackIds, onChange }) {
 
   return (
     <ButtonRow align="space-between">
-      <Label kind="heading">
+      <Label kind="title">
         {trackIds.length > 0 ? formatCount(trackIds.length, "track") : "Tracks"}
       </Label>
       <ActionButton icon="musical-notes-outline" onPress={() => setPicked(new Set(trackIds))}>

@@ -27,7 +27,7 @@ export default function NextUp({ draft, onChange }) {
     <Notice
       tone="active"
       icon="bookmark-outline"
-      title="What plays next"
+      title="Place in the list"
       message={describePlace(state, list, { namesRandomTrack: true })}
     >
       <Label kind="cardNote">Tap a track to play it next or to move it.</Label>

@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native";
-import { Divider } from "react-native-paper";
 import { GAP } from "../../constants/spacing";
 import { ORDER_CHOICES } from "../../constants/statuses";
 import { useApp } from "../../context/AppContext";
@@ -43,6 +42,9 @@ export default function ScheduleFields({ editor, track }) {
       <Field label="Days" {...watched("weekdays")}>
         <WeekdayToggles weekdays={draft.weekdays} onChange={set("weekdays")} />
       </Field>
+      <Field {...watched("trackIds")}>
+        <ChooseTracks trackIds={draft.trackIds} onChange={set("trackIds")} />
+      </Field>
       <Field label="Order">
         <ChoiceChips
           label="Order"
@@ -67,10 +69,6 @@ export default function ScheduleFields({ editor, track }) {
         )}
         <ToggleRow label="Enabled" value={draft.enabled} onChange={set("enabled")} />
       </Stack>
-      <Divider />
-      <Field {...watched("trackIds")}>
-        <ChooseTracks trackIds={draft.trackIds} onChange={set("trackIds")} />
-      </Field>
       {draft.trackIds.length > 0 && <NextUp draft={draft} onChange={set("newPlace")} />}
     </Stack>
   );

@@ -1,12 +1,12 @@
 // Walks through every screen and dialog, empty and then full, calling `look(name)` at each.
+import { seoul } from "../seoul.mjs";
 import { wavTone } from "./audioFiles.mjs";
-import { seoul } from "./user.mjs";
 
 export const FAMILY = {
   first: "Mina",
   second: "Joon",
   book: "Morning story",
-  chapter: (number) => `The Secret Garden, chapter ${number}`,
+  chapter: (number) => `Secret Garden, chapter ${number}`,
 };
 
 async function emptyScreens(user, look, { first }) {
@@ -63,10 +63,10 @@ async function addFamilyData(user, look, { first, second, book, chapter }) {
 }
 
 async function listenOnEarlierDays(user) {
-  for (const [day, minutes] of [18, 12, 19, 8].entries()) {
+  for (const [day, minutes] of [9, 6, 12, 5].entries()) {
     await user.setClock(seoul(day, "07:00"));
     await user.hear();
-    await user.skipAhead(Math.min(minutes * 60, 2400 - (await user.sound()).seconds));
+    await user.skipAhead(minutes * 60);
     await user.page.waitForTimeout(700);
     await user.setClock(seoul(day, "07:21"));
     await user.waitForSilence();

@@ -1,19 +1,13 @@
 // A person using the browser build on a phone-sized screen in Seoul.
+import { seoul } from "../seoul.mjs";
 import { installProbe } from "./probe.mjs";
 
-const ZONE = { timezoneId: "Asia/Seoul", offset: "+09:00" };
 const WEEK = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
-
-/** A wall time in Seoul, `day` days after Monday 2027-01-04. */
-export function seoul(day, time) {
-  const date = new Date(Date.UTC(2027, 0, 4 + day)).toISOString().slice(0, 10);
-  return Date.parse(`${date}T${time.padEnd(8, ":00")}${ZONE.offset}`);
-}
 
 export async function openApp(browser, url, { at = seoul(0, "06:00"), ...options } = {}) {
   const context = await browser.newContext({
     viewport: { width: 360, height: 740 },
-    timezoneId: ZONE.timezoneId,
+    timezoneId: "Asia/Seoul",
     locale: "en-GB",
     ...options,
   });

@@ -1,7 +1,7 @@
 export const LIMITS = {
   nicknameLength: 20,
   nameLength: 200,
-  tracks: 5000,
+  tracks: 3000,
   schedules: 150,
   listEntries: 15000,
   // Android writes a larger value without complaint, and then cannot read it back.

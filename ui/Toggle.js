@@ -7,7 +7,7 @@ export default function Toggle({ label, value, onChange }) {
   return (
     <View style={styles.target}>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         color={PALETTE.accent}

@@ -20,7 +20,7 @@ export default function WeekStrip({ dates, chosen, schedules, onChange }) {
             key={date}
             role="tab"
             aria-selected={date === chosen}
-            aria-label={`${formatDate(date, "dddd")}, ${formatCount(count, "schedule")}`}
+            aria-label={`${formatDate(date, "ddd")} ${formatCount(count, "schedule")}`}
             text={formatDate(date, "ddd")}
             chosen={date === chosen}
             onPress={() => onChange(date)}

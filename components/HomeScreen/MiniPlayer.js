@@ -13,12 +13,13 @@ export default function MiniPlayer({ session }) {
   const state = useStored();
   const title = session.trackId ? titleOf(state, session.trackId) : session.label;
   const { label, tone } = STATUSES[session.state];
+  const subtitle = `${nicknameOf(state, session.profileId)} · ${label}`;
   return (
     <RowCard
       tone={tone}
       title={title}
-      subtitle={`${nicknameOf(state, session.profileId)} · ${label}`}
-      aria-label={`Open the player: ${title}`}
+      subtitle={subtitle}
+      aria-label={`Open the player: ${title} ${subtitle}`}
       onPress={() => navigation.navigate("Player")}
       trailing={
         <View style={styles.button}>

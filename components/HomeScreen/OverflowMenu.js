@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { View } from "react-native";
 import { Menu } from "react-native-paper";
 import GlyphButton from "../../ui/GlyphButton";
 
@@ -25,9 +26,11 @@ export default function OverflowMenu() {
   if (!isOpen) return button;
   return (
     <Menu visible anchor={button} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
-      {ITEMS.map(({ route, title, icon }) => (
-        <Menu.Item key={route} title={title} leadingIcon={icon} onPress={() => go(route)} />
-      ))}
+      <View role="menu">
+        {ITEMS.map(({ route, title, icon }) => (
+          <Menu.Item key={route} title={title} leadingIcon={icon} onPress={() => go(route)} />
+        ))}
+      </View>
     </Menu>
   );
 }

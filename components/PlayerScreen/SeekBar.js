@@ -26,7 +26,7 @@ export default function SeekBar() {
       </Label>
       {durationMs > 0 && <Label centred>{`of ${formatPosition(durationMs)}`}</Label>}
       <Slider
-        aria-label="Position"
+        accessibilityLabel="Position"
         aria-valuemin={0}
         aria-valuemax={durationMs}
         aria-valuenow={Math.round(shownMs)}

@@ -26,9 +26,9 @@ export function installChromium() {
   );
 }
 
-export function launchChromium({ autoplay = true } = {}) {
+export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [`--autoplay-policy=${autoplay ? "no-user-gesture-required" : "user-gesture-required"}`],
+    args: ["--autoplay-policy=no-user-gesture-required"],
   });
 }

@@ -21,7 +21,7 @@ function instantOf(when) {
 /** Mina with a daily 07:00-07:20 schedule of all `tracks`, changed by `plan`. The rest sets up the phone. */
 export async function familyWith({ tracks = tracksOf(3, 2700), plan, ...settings } = {}) {
   const from = new Date(seoul(0, "00:00")).toISOString();
-  const phone = await phoneFor({ tracks }, { from, ...settings });
+  const phone = await phoneFor({ from, tracks }, settings);
   const usual = {
     name: "Story",
     nickname: "Mina",

@@ -31,6 +31,20 @@ export function installProbe(startsAt) {
     starts: [],
     setClock: (instant) => moveClock(instant - now()),
 
+    /** Makes one request of the app's "collections" or "files" table in IndexedDB. */
+    inTable(table, request) {
+      const name = `audio-playback-scheduler${table === "files" ? "-files" : ""}`;
+      return new Promise((resolve) => {
+        indexedDB.open(name).onsuccess = ({ target: { result: database } }) => {
+          const transaction = database.transaction(table, "readwrite");
+          const asked = request(transaction.objectStore(table));
+          transaction.oncomplete = () => resolve(asked?.result);
+        };
+      });
+    },
+
+    stored: (key) => probe.inTable("collections", (table) => table.get(key)),
+
     sound() {
       const audio = sounding();
       const title = navigator.mediaSession.metadata?.title;

@@ -65,19 +65,15 @@ async function addFamilyData(user, look, { first, second, book, chapter }) {
 async function listenOnEarlierDays(user) {
   for (const [day, minutes] of [9, 6, 12, 5].entries()) {
     await user.setClock(seoul(day, "07:00"));
-    await user.hear();
-    await user.skipAhead(minutes * 60);
-    await user.page.waitForTimeout(700);
-    await user.setClock(seoul(day, "07:21"));
-    await user.waitForSilence();
+    await user.listenFor(minutes, seoul(day, "07:20"));
+    await user.setClock(seoul(day, "20:00"));
+    await user.listenFor(2, seoul(day, "20:30"));
   }
 }
 
 async function fullScreens(user, look, { first, book, chapter }) {
   await user.setClock(seoul(4, "06:30"));
-  await user.hear();
-  await user.setClock(seoul(4, "06:51"));
-  await user.waitForSilence();
+  await user.listenFor(18, seoul(4, "06:50"));
   await user.setClock(seoul(4, "07:00"));
   await user.hear();
   await user.skipAhead(6 * 60);

@@ -115,6 +115,36 @@ function actionsOn(page) {
       await role("heading", "Day view").waitFor();
     },
 
+    /** Mina, the files, and a schedule of them all. */
+    async setUpMina(files, schedule = {}) {
+      await user.addNickname("Mina");
+      await user.addFiles(files);
+      await user.addSchedule(schedule);
+    },
+
+    /** Moves the clock to a second before `instant`, and lets it run past. */
+    async reach(instant) {
+      await user.setClock(instant - 1000);
+      await page.waitForFunction((until) => Date.now() > until, instant);
+    },
+
+    /** Lets `minutes` of the current track go by, and then ends the window that closes at `end`. */
+    async listenFor(minutes, end) {
+      await user.hear();
+      await user.skipAhead(minutes * 60);
+      await user.setClock(end);
+      await user.waitForSilence();
+    },
+
+    /** Reloads once the session that just ended has been stored. */
+    async reloadWhenIdle() {
+      while ((await page.evaluate(() => window.probe.stored("Live"))) !== "null") {
+        await page.waitForTimeout(50);
+      }
+      await page.reload();
+      await role("heading", "Today").first().waitFor();
+    },
+
     async openPlayer() {
       await user.goHome();
       await user.tap(/^Open the player/);

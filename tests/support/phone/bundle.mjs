@@ -18,9 +18,11 @@ const ENTRY = `
 `;
 const FAKED = ["react", "react-native", "react-native-*", "expo", "expo-*", "@react-native-*"];
 
+let source;
 let compiled;
+let compilations = 0;
 
-function compile() {
+function bundle() {
   const { outputFiles } = buildSync({
     stdin: { contents: ENTRY, resolveDir: process.cwd() },
     bundle: true,
@@ -37,14 +39,21 @@ function compile() {
       ErrorUtils: "fakeSystem.ErrorUtils",
     },
   });
-  return compileFunction(outputFiles[0].text, ["module", "require", "fakeSystem"], {
+  return outputFiles[0].text;
+}
+
+/** The next start runs code that V8 has never run, and so has not optimised. */
+export function compileAfresh() {
+  source ??= bundle();
+  compilations += 1;
+  compiled = compileFunction(`${source}\n// ${compilations}`, ["module", "require", "fakeSystem"], {
     filename: "android-bundle.js",
   });
 }
 
 /** Runs index.js. Returns `{ runtime, loadEdits }`. */
 export function runBundle(libraries, system) {
-  compiled ??= compile();
+  if (!compiled) compileAfresh();
   const module = {};
   const require = (name) => {
     if (!(name in libraries)) throw new Error(`A start with no screen loaded ${name}`);

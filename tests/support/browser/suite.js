@@ -1,0 +1,31 @@
+import { launchChromium } from "../../../scripts/lib/chromium.mjs";
+import { serveWeb } from "../../../scripts/lib/webServer.mjs";
+import { openApp } from "./user.mjs";
+
+/** Serves the web export to a test file. Returns a function that opens it as a fresh install. */
+export function inChromium() {
+  const users = [];
+  let server;
+  let browser;
+
+  beforeAll(async () => {
+    [server, browser] = await Promise.all([serveWeb(), launchChromium()]);
+  });
+
+  afterEach(async () => {
+    for (const user of users.splice(0)) {
+      await user.close();
+      expect([user.pageErrors, user.outsideRequests]).toEqual([[], []]);
+    }
+  });
+
+  afterAll(async () => {
+    await browser.close();
+    server.close();
+  });
+
+  return async function freshInstall(options) {
+    users.push(await openApp(browser, server.url, options));
+    return users.at(-1);
+  };
+}

@@ -4,7 +4,6 @@ import {
   moveBy,
   playableTracks,
   positionIn,
-  resumePoint,
   trackAt,
   turnsLeft,
   withPosition,
@@ -100,12 +99,14 @@ export function createCursor({ store, device }, program, restoredPlace) {
     stepOnce,
     place: () => place,
 
-    /** `{ track, startMs }` for what should sound, or null when nothing can. */
+    /** `{ track, savedMs }` for what should sound, or null when nothing can. */
     target() {
       const steps = targetSteps();
       if (steps === undefined) return null;
-      const startMs = steps === 0 ? resumePoint(place.positionMs) : 0;
-      return { track: trackOf(trackAt(list(), steps)), startMs };
+      return {
+        track: trackOf(trackAt(list(), steps)),
+        savedMs: steps === 0 ? place.positionMs : 0,
+      };
     },
 
     /** The tracks that Previous leads to, earliest first. */

@@ -1,5 +1,5 @@
 import { soundedBetween } from "../rules/listening";
-import { isInLastSecond } from "../rules/place";
+import { isInLastSecond, resumePoint } from "../rules/place";
 import { byId } from "../utils/rows";
 
 const QUEUED_EITHER_SIDE = 3;
@@ -64,17 +64,18 @@ export function createDeck({ store, device }, cursor) {
     }
   }
 
-  async function load({ track, startMs }) {
+  async function load({ track, savedMs }, { exactly }) {
+    const positionMs = exactly ? savedMs : resumePoint(savedMs);
     const earlier = cursor.earlier(QUEUED_EITHER_SIDE);
     // With nothing before it, a copy of the track stands there, so that Previous restarts it.
     const before = await Promise.all((earlier.length > 0 ? earlier : [track.id]).map(queueItem));
-    await speaker.load({ before, current: await queueItem(track.id), positionMs: startMs });
+    await speaker.load({ before, current: await queueItem(track.id), positionMs });
     reading = speaker.read();
     [stale, heard, queuedAfter] = [false, false, ""];
   }
 
   /** "loaded", or "failed" when nothing can play, or "searching" when there is more to try. */
-  async function loadFirstPresent() {
+  async function loadFirstPresent(resuming) {
     for (let skips = 0; skips < MOST_SKIPS_AT_ONCE; skips += 1) {
       const target = cursor.target();
       if (!target) return "failed";
@@ -83,7 +84,7 @@ export function createDeck({ store, device }, cursor) {
         failuresToFit = false;
         cursor.refit();
       } else {
-        await load(target);
+        await load(target, resuming);
         return "loaded";
       }
     }
@@ -112,13 +113,13 @@ export function createDeck({ store, device }, cursor) {
     },
 
     /** Loads what should sound, unless it is there already: then "unchanged". Or "ended". */
-    async cue() {
+    async cue(resuming) {
       if (cursor.followEdits()) stale = true;
       if (listEnded) return "ended";
       if (!stale && cursor.target()?.track.id === reading.trackId) return "unchanged";
       speaker.unload();
       [reading, stale] = [null, true];
-      return loadFirstPresent();
+      return loadFirstPresent(resuming);
     },
 
     async queueUpcoming() {

@@ -78,7 +78,8 @@ export function createSession(app, program, live) {
   /** Makes the speaker do what it should. Resolves to "ended" or "failed" if it has no more to play. */
   async function drive(endsAt) {
     if (transport.isAboutToStart()) deck.reloadIfStopped();
-    const cued = await deck.cue();
+    // Play after Pause goes on from the very position, even if the app was restarted in between.
+    const cued = await deck.cue({ exactly: transport.state() === "paused" });
     if (cued === "ended" || cued === "failed") return cued;
     if (cued !== "unchanged") transport.reloaded();
     searching = cued === "searching";

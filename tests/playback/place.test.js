@@ -31,6 +31,14 @@ test("rewinds do not add up over restarts in quick succession", async () => {
   expect(await family.soundAt("07:05:12")).toEqual(["a1", 290]);
 });
 
+test("Play after Pause goes on from the exact position, even after a kill", async () => {
+  const family = await familyWith();
+  await family.at("07:01:02", "pause");
+  await family.at("07:02", "kill");
+  await family.at("07:02:30", "play");
+  expect(await family.soundAt("07:02:31")).toEqual(["a1", 63]);
+});
+
 test("a seek back moves the place back, from the app or the lock screen", async () => {
   const family = await familyWith({ plan: { end: "07:05" } });
   await family.until("07:04:30");

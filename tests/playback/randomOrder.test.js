@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { familyWith, tracksOf } from "../support/family.mjs";
 import { brokenRound, smallestGap } from "../support/rounds.mjs";
 import { seoul } from "../support/seoul.mjs";

@@ -1,5 +1,5 @@
 import { Temporal } from "@js-temporal/polyfill";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDays, dateAt, nextInstantAt } from "../../rules/calendar";
 import { findClash } from "../../rules/clashes";
 import { comingOccurrences, dueAround, isOpen, occurrencesOn } from "../../rules/occurrences";

@@ -2,6 +2,8 @@
 
 const WEEK = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
+const asStored = (text = "") => text.normalize("NFC").trim();
+
 export function minuteOf(time) {
   const [hours, minutes] = time.split(":").map(Number);
   return hours * 60 + minutes;
@@ -10,25 +12,29 @@ export function minuteOf(time) {
 async function profileIdOf(app, nickname) {
   const known = app
     .activeProfiles(app.store.get().profiles)
-    .find((row) => row.nickname === nickname);
+    .find((row) => row.nickname === asStored(nickname));
   return known?.id ?? app.saveProfile(app, { nickname, colorHex: "#ffd43b" });
 }
 
 export function trackIdsOf(app, titles) {
   const ids = new Map(app.store.get().tracks.map((track) => [track.displayTitle, track.id]));
-  return titles.map((title) => ids.get(title.normalize("NFC").trim()));
+  return titles.map((title) => {
+    if (!ids.has(asStored(title))) throw new Error(`There is no track "${title}"`);
+    return ids.get(asStored(title));
+  });
 }
 
 export function scheduleNamed(app, name) {
-  return app.store.get().schedules.find((schedule) => schedule.name === name);
+  return app.store.get().schedules.find((schedule) => schedule.name === asStored(name));
 }
 
 /** `tracks` maps each title to its length in seconds. */
-export function addTracks(phone, app, tracks) {
-  const picked = Object.entries(tracks).map(([title, seconds]) =>
-    phone.files.add({ name: `${title}.mp3`, title, seconds }),
-  );
-  return app.importFiles(app, picked);
+export async function addTracks(phone, app, tracks) {
+  const put = ([title, seconds]) => phone.files.add({ name: `${title}.mp3`, title, seconds });
+  // The library takes no empty file, so one of no seconds is emptied after it has been added.
+  const picked = Object.entries(tracks).map(([title, seconds]) => put([title, seconds || 1]));
+  await app.importFiles(app, picked);
+  Object.entries(tracks).forEach(put);
 }
 
 export async function saveSchedule(app, { nickname, start, end, days, tracks, ...fields }) {

@@ -5,6 +5,7 @@ import { useState } from "react";
 import Providers from "./components/App/Providers";
 import ScreenBoundary from "./components/App/ScreenBoundary";
 import WhenReady from "./components/App/WhenReady";
+import WhileFocused from "./components/App/WhileFocused";
 import OverflowMenu from "./components/HomeScreen/OverflowMenu";
 import { AdSlot } from "./components/shared/AdSlot";
 import BatteryHelpScreen from "./screens/BatteryHelpScreen";
@@ -41,8 +42,12 @@ function editorOptions({ route }) {
   return { title: route.params.scheduleId ? "Edit schedule" : "New schedule" };
 }
 
-function guardScreen({ navigation, children }) {
-  return <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>;
+function wrapScreen({ navigation, children }) {
+  return (
+    <WhileFocused>
+      <ScreenBoundary navigation={navigation}>{children}</ScreenBoundary>
+    </WhileFocused>
+  );
 }
 
 export default function App({ runtime, adSlot }) {
@@ -51,7 +56,7 @@ export default function App({ runtime, adSlot }) {
     <Providers app={app}>
       <WhenReady>
         <NavigationContainer theme={navigationTheme}>
-          <Navigator screenOptions={headerOptions} screenLayout={guardScreen}>
+          <Navigator screenOptions={headerOptions} screenLayout={wrapScreen}>
             <Screen
               name="Home"
               component={HomeScreen}

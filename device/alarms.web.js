@@ -1,13 +1,13 @@
-import { SECOND_MS } from "../constants/time";
+import { MINUTE_MS } from "../constants/time";
 
-const CLOCK_JUMP_MS = 2 * SECOND_MS;
+const CLOCK_JUMP_MS = 500;
 // A hidden tab's own timers can run a minute late. A worker's are left alone.
 const METRONOME = "setInterval(() => postMessage(0), 250)";
 
 let pendingWakes = [];
 
 function clockSetting() {
-  return Date.now() - performance.now() - new Date().getTimezoneOffset() * 60 * SECOND_MS;
+  return Date.now() - performance.now() - new Date().getTimezoneOffset() * MINUTE_MS;
 }
 
 export const alarms = {

@@ -1,1 +1,1 @@
-export const CORNER = { small: 8, box: 12, card: 16, round: 999 };
+export const CORNER = { box: 12, card: 16, round: 999 };

@@ -48,7 +48,11 @@ export default function Home() {
           </ActionButton>
         </EmptyState>
         <BatteryNotice />
-        {state.profiles.length > 0 && <Shortcuts />}
+        {state.profiles.length > 0 && (
+          <ActionButton icon="bar-chart-outline" onPress={() => navigation.navigate("Stats")}>
+            Stats
+          </ActionButton>
+        )}
       </Page>
     );
   }

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from "react-native";
+import { List } from "react-native-paper";
+import { GAP } from "../../constants/spacing";
 import Label from "../../ui/Label";
 import RowCard from "../../ui/RowCard";
 import { formatDate } from "../../utils/format";
@@ -28,10 +30,12 @@ export default function Totals({ summary: { todayMinutes, week, month } }) {
         testID="month-total"
       >
         {[...month.days].reverse().map(({ date, minutes }) => (
-          <View key={date} style={styles.day}>
-            <Label kind="cardNote">{formatDate(date, "ddd D MMM")}</Label>
-            <Label>{`${minutes} min`}</Label>
-          </View>
+          <List.Item
+            key={date}
+            title={formatDate(date, "ddd D MMM")}
+            right={() => <Label kind="title">{`${minutes} min`}</Label>}
+            style={styles.day}
+          />
         ))}
       </RowCard>
     </>
@@ -39,5 +43,5 @@ export default function Totals({ summary: { todayMinutes, week, month } }) {
 }
 
 const styles = StyleSheet.create({
-  day: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  day: { paddingVertical: 0, paddingRight: 0, marginLeft: -GAP.medium },
 });

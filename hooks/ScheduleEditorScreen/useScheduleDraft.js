@@ -12,11 +12,11 @@ export function useScheduleDraft({ scheduleId, date }) {
   const { store, device } = useApp();
   const navigation = useNavigation();
   const today = useToday();
-  const { likelyProfileId } = useNicknameFilter();
+  const filter = useNicknameFilter();
   const { submit, refusal, clearRefusal, problemWith } = useSubmit();
   const [original] = useState(() => {
     const stored = draftOf(store.get(), scheduleId);
-    return { ...stored, profileId: stored.profileId ?? likelyProfileId };
+    return { ...stored, profileId: stored.profileId ?? filter.likelyProfileId };
   });
   const [draft, setDraft] = useState(original);
   const [heldExit, setHeldExit] = useState(null);
@@ -45,6 +45,8 @@ export function useScheduleDraft({ scheduleId, date }) {
 
     async save() {
       if (!(await submit((app) => saveSchedule(app, draft)))) return;
+      // The Day view must not hide what was just saved.
+      if (filter.profileId) filter.setProfileId(draft.profileId);
       const days = [date ?? today, ...datesAround(today, 0, 6)];
       setReturnDate(days.find((day) => draft.weekdays & weekdayBit(day)));
     },

@@ -2,7 +2,7 @@
 import { seoul } from "../seoul.mjs";
 import { wavTone } from "./audioFiles.mjs";
 
-export const FAMILY = {
+const FAMILY = {
   first: "Mina",
   second: "Joon",
   book: "Morning story",
@@ -122,14 +122,14 @@ async function fullScreens(user, look, { first, book, chapter }) {
   await look("track-picker");
 }
 
-export async function tour(user, onLook, family = FAMILY) {
+export async function tour(user, onLook) {
   async function look(name) {
     // Lets fades finish, and lists measure their rows.
     await user.page.waitForTimeout(500);
     await onLook(name);
   }
-  await emptyScreens(user, look, family);
-  await addFamilyData(user, look, family);
+  await emptyScreens(user, look, FAMILY);
+  await addFamilyData(user, look, FAMILY);
   await listenOnEarlierDays(user);
-  await fullScreens(user, look, family);
+  await fullScreens(user, look, FAMILY);
 }

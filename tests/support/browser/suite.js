@@ -14,8 +14,10 @@ export function inChromium() {
 
   afterEach(async () => {
     for (const user of users.splice(0)) {
+      const [page] = user.page.context().pages();
+      const crashLog = await page.evaluate(() => window.probe.stored("CrashLog"));
       await user.close();
-      expect([user.pageErrors, user.outsideRequests]).toEqual([[], []]);
+      expect([crashLog, user.pageErrors, user.outsideRequests]).toEqual([undefined, [], []]);
     }
   });
 

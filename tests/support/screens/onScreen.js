@@ -16,7 +16,7 @@ export async function showApp({ phone, until }, props) {
 
     async flip(label) {
       const toggle = await screen.findByLabelText(label);
-      await fireEvent(toggle, "valueChange", !toggle.props.value);
+      await fireEvent(toggle, "valueChange", !toggle.props.on);
       await user.settle();
     },
 

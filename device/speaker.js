@@ -37,6 +37,51 @@ function seek(positionMs) {
   return withTimeLimit(loaded.playlist.seekTo(positionMs / SECOND_MS), SEEK_LIMIT_MS);
 }
 
+function isStopped(status) {
+  return !status.isLoaded && !status.isBuffering;
+}
+
+/** A playlist that had an error, or was stopped from outside, never plays again. */
+function canPlayOn() {
+  if (!loaded || loaded.failed || loaded.finishedAt !== undefined) return false;
+  const status = statusOf(loaded.playlist);
+  return !status.error && !isStopped(status) && status.currentIndex === loaded.index;
+}
+
+function build(before, current) {
+  unload();
+  // The current track goes in first, so that an error while loading can only be its own.
+  const playlist = createAudioPlaylist({ sources: [toSource(current)] });
+  const own = { playlist, items: [...before, current], first: 0, index: before.length, volume: 1 };
+  own.subscription = playlist.addListener("playlistStatusUpdate", (status) => {
+    own.failed ||= Boolean(status.error);
+    if (status.didJustFinish) own.finishedAt = status.currentIndex;
+    onChange();
+  });
+  loaded = own;
+  before.forEach((item, index) => playlist.insert(toSource(item), index));
+}
+
+function replaceUpcoming(upcoming) {
+  const { playlist, items, index } = loaded;
+  let kept = 0;
+  while (kept < upcoming.length && items[index + 1 + kept]?.id === upcoming[kept].id) kept += 1;
+  while (items.length > index + 1 + kept) {
+    items.pop();
+    playlist.remove(items.length);
+  }
+  for (const item of upcoming.slice(kept)) {
+    items.push(item);
+    playlist.add(toSource(item));
+  }
+}
+
+function jumpTo(before, current) {
+  replaceUpcoming([...before, current]);
+  [loaded.first, loaded.index] = [loaded.index + 1, loaded.items.length - 1];
+  loaded.playlist.skipTo(loaded.index);
+}
+
 export const speaker = {
   unload,
   seek,
@@ -45,36 +90,20 @@ export const speaker = {
     onChange = listener;
   },
 
-  /** Builds a new, silent playlist of `{ id, uri }` items. One that had an error never plays again. */
+  /**
+   * Goes to the `current` item, an `{ id, uri }`, with the items `before` it. The playlist is kept
+   * where it can be, and with it its audio focus, its lock-screen session and any resume it is owed.
+   */
   async load({ before, current, positionMs }) {
-    unload();
-    // The current track goes in first, so that an error while loading can only be its own.
-    const playlist = createAudioPlaylist({ sources: [toSource(current)] });
-    const own = { playlist, items: [...before, current], index: before.length, volume: 1 };
-    own.subscription = playlist.addListener("playlistStatusUpdate", (status) => {
-      own.failed ||= Boolean(status.error);
-      if (status.didJustFinish) own.finishedAt = status.currentIndex;
-      onChange();
-    });
-    loaded = own;
-    before.forEach((item, index) => playlist.insert(toSource(item), index));
+    if (canPlayOn()) jumpTo(before, current);
+    else build(before, current);
     if (positionMs > 0) await seek(positionMs);
   },
 
   /** Sets what follows the current track. False if playback has moved on since the last `read`. */
   queueAfter(upcoming) {
-    const { playlist, items, index } = loaded;
-    if (playlist.currentIndex !== index) return false;
-    let kept = 0;
-    while (kept < upcoming.length && items[index + 1 + kept]?.id === upcoming[kept].id) kept += 1;
-    while (items.length > index + 1 + kept) {
-      items.pop();
-      playlist.remove(items.length);
-    }
-    for (const item of upcoming.slice(kept)) {
-      items.push(item);
-      playlist.add(toSource(item));
-    }
+    if (loaded.playlist.currentIndex !== loaded.index) return false;
+    replaceUpcoming(upcoming);
     return true;
   },
 
@@ -86,12 +115,12 @@ export const speaker = {
     return {
       moved,
       trackId: loaded.items[loaded.index].id,
-      atQueueStart: loaded.index === 0,
+      atQueueStart: loaded.index <= loaded.first,
       positionMs: Math.max(0, Math.round(status.currentTime * SECOND_MS)),
       durationMs: Math.max(0, Math.round(status.duration * SECOND_MS)),
       playing: status.playing,
       buffering: status.isBuffering,
-      stopped: !status.isLoaded && !status.isBuffering,
+      stopped: isStopped(status),
       finished: loaded.finishedAt === loaded.index,
       failed: Boolean(loaded.failed || status.error),
       uptimeMs: performance.now(),

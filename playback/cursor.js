@@ -17,12 +17,14 @@ import { byId, patchRow } from "../utils/rows";
  * Moves a program's place as a session plays, around the tracks that fail in it. The place stays
  * put while failures are skipped and moves only when a track is heard, so total failure loses nothing.
  *
- * `place` is `{ order, trackId, revision, positionMs }`, the part saved every few seconds. Its order
- * lags behind an edit until the current track ends, so that the edit does not cut the track off.
+ * `place` is `{ order, trackId, revision, positionMs, playheadMs }`, the part saved every few seconds.
+ * Its order lags behind an edit until the current track ends, so that the edit does not cut it off.
  */
 export function createCursor({ store, device }, program, restoredPlace) {
   const failed = new Set();
   let direction = 1;
+  let hasHeard = false;
+  let hadSecondChance = false;
   let place = restoredPlace ?? null;
 
   const draw = () => drawFor(store.get(), device.random);
@@ -86,6 +88,14 @@ export function createCursor({ store, device }, program, restoredPlace) {
     return "moved";
   }
 
+  /** `{ track, savedMs, playheadMs }` for what should sound, or null when nothing can. */
+  function target() {
+    const steps = targetSteps();
+    if (steps === undefined) return null;
+    const { positionMs, playheadMs = positionMs } = steps === 0 ? place : { positionMs: 0 };
+    return { track: trackOf(trackAt(list(), steps)), savedMs: positionMs, playheadMs };
+  }
+
   function upcoming(count) {
     return orderChanged()
       ? playableTracks(program.read(), 0, 1, count, isPlayable)
@@ -99,15 +109,18 @@ export function createCursor({ store, device }, program, restoredPlace) {
     stepOnce,
     place: () => place,
 
-    /** `{ track, savedMs }` for what should sound, or null when nothing can. */
-    target() {
-      const steps = targetSteps();
-      if (steps === undefined) return null;
-      return {
-        track: trackOf(trackAt(list(), steps)),
-        savedMs: steps === 0 ? place.positionMs : 0,
-      };
+    target,
+
+    /** Once a session, before it gives up: files that failed earlier in it may be back by now. */
+    targetAfterSecondChance() {
+      if (!hasHeard || hadSecondChance || list().once) return null;
+      hadSecondChance = true;
+      for (const id of [...failed].slice(0, -1)) failed.delete(id);
+      return target();
     },
+
+    /** Whether a list that plays once was heard, and only its last tracks failed. */
+    hasPlayedOut: () => hasHeard && Boolean(list().once),
 
     /** The tracks that Previous leads to, earliest first. */
     earlier: (count) =>
@@ -126,7 +139,7 @@ export function createCursor({ store, device }, program, restoredPlace) {
 
     markHeard(trackId) {
       const steps = targetSteps();
-      direction = 1;
+      [direction, hasHeard] = [1, true];
       if (steps) moveTo(moveBy(list(), steps, draw()));
       if (!trackOf(trackId)?.missing) return;
       setMissing(trackId, false);
@@ -142,15 +155,17 @@ export function createCursor({ store, device }, program, restoredPlace) {
     markPosition(positionMs, { byListener }) {
       place = {
         ...place,
+        playheadMs: positionMs,
         positionMs: byListener ? positionMs : Math.max(positionMs, place.positionMs),
       };
     },
 
-    /** Stores the position with the program, at the end of a session. */
+    /** Stores the position with the program, when the sound has been cut off. */
     settle() {
       if (!place || !program.read()?.trackIds.length || followEdits()) return;
       const finished = isInLastSecond(place.positionMs, trackOf(place.trackId)?.durationMs);
-      program.write(finished ? moveBy(list(), 1, draw()) : withPosition(list(), place.positionMs));
+      if (finished) moveTo(moveBy(list(), 1, draw()));
+      else program.write(withPosition(list(), place.positionMs));
     },
   };
 }

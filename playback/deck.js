@@ -64,8 +64,8 @@ export function createDeck({ store, device }, cursor) {
     }
   }
 
-  async function load({ track, savedMs }, { exactly }) {
-    const positionMs = exactly ? savedMs : resumePoint(savedMs);
+  async function load({ track, savedMs, playheadMs }, { exactly }) {
+    const positionMs = exactly ? playheadMs : resumePoint(savedMs);
     const earlier = cursor.earlier(QUEUED_EITHER_SIDE);
     // With nothing before it, a copy of the track stands there, so that Previous restarts it.
     const before = await Promise.all((earlier.length > 0 ? earlier : [track.id]).map(queueItem));
@@ -74,11 +74,11 @@ export function createDeck({ store, device }, cursor) {
     [stale, heard, queuedAfter] = [false, false, ""];
   }
 
-  /** "loaded", or "failed" when nothing can play, or "searching" when there is more to try. */
+  /** "loaded", or "searching" when there is more to try, or else "ended" or "failed". */
   async function loadFirstPresent(resuming) {
     for (let skips = 0; skips < MOST_SKIPS_AT_ONCE; skips += 1) {
-      const target = cursor.target();
-      if (!target) return "failed";
+      const target = cursor.target() ?? cursor.targetAfterSecondChance();
+      if (!target) return cursor.hasPlayedOut() ? "ended" : "failed";
       if (!(await files.exists(target.track.uri))) failTrack(target.track.id);
       else if (failuresToFit) {
         failuresToFit = false;
@@ -117,9 +117,10 @@ export function createDeck({ store, device }, cursor) {
       if (cursor.followEdits()) stale = true;
       if (listEnded) return "ended";
       if (!stale && cursor.target()?.track.id === reading.trackId) return "unchanged";
-      speaker.unload();
       [reading, stale] = [null, true];
-      return loadFirstPresent(resuming);
+      const result = await loadFirstPresent(resuming);
+      if (result !== "loaded") speaker.unload();
+      return result;
     },
 
     async queueUpcoming() {

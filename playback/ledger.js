@@ -37,12 +37,14 @@ export async function handOver({ store, device }, session, occurrence) {
   const historyName = historyNameFor(session);
   await store.load(historyName);
   const { session: row, savedAt } = session.record();
-  const { profileId } = occurrence.schedule;
-  session.continueAs(newLiveRecord(device, { profileId, occurrence }).session);
-  const ended = { ...row, state: "ended", endedAt: savedAt };
+  const { schedule, date } = occurrence;
+  session.continueAs(newLiveRecord(device, { profileId: schedule.profileId, occurrence }).session);
+  const state = store.get();
+  const played = row.listenedMs > 0 ? [newOutcome(schedule, date, "played")] : [];
   store.update({
     live: session.record(),
-    [historyName]: upsertRow(store.get()[historyName], ended),
+    outcomes: withOutcomes(state.outcomes, played),
+    [historyName]: upsertRow(state[historyName], { ...row, state: "ended", endedAt: savedAt }),
   });
 }
 

@@ -70,6 +70,8 @@ export function createLineup(app, agenda) {
       if (isLive(occurrence)) return;
       if (!mayStart(occurrence, store.get().outcomes)) continue;
       const earlier = outcomeOf(occurrence, store.get().outcomes);
+      // A window that would open paused has nothing to take the speaker for.
+      if (earlier?.paused && session) continue;
       const begunBefore = earlier?.result === "played" || earlier?.paused;
       if (!begunBefore && (await skipIfSilent(occurrence))) continue;
       if (session) await close(session.kind === "instant" ? "preempted" : "ended");

@@ -27,6 +27,7 @@ export function createSession(app, program, live) {
   let lastSave = { key: null, uptimeMs: -Infinity, positionMs: null };
   let observedAt = Date.parse(live.savedAt);
   let searching = false;
+  if (live.place && live.session.state === "playing") cursor.settle();
 
   function record() {
     const days = Object.entries(row.listenedByDate).map(([date, ms]) => [date, Math.round(ms)]);

@@ -5,6 +5,7 @@ import { dateAt, datesAround } from "./calendar";
 import { closingMinute, occurrenceId, occurrencesOn, reasonNotDue } from "./occurrences";
 
 const KEPT_PER_SCHEDULE = 14;
+const MERELY_PASSED = ["missed", "holiday", "skipped"];
 const LOOK_BACK_DAYS = 8;
 
 export function newOutcome(schedule, date, result, fields) {
@@ -38,14 +39,18 @@ export function mayStart(occurrence, outcomes) {
   return outcome.ranToMinute === null || closingMinute(occurrence.schedule) > outcome.ranToMinute;
 }
 
-/** Adds rows and keeps the last written of each schedule: a wrong clock makes dates no guide. */
+/**
+ * Adds rows, and keeps the last written of each schedule: a wrong clock makes dates no guide. Days
+ * that merely passed are counted apart, so that they cannot push out the record of one that played.
+ */
 export function withOutcomes(outcomes, added) {
   const counts = new Map();
   return [...outcomes.filter(({ id }) => !byId(added).has(id)), ...added]
     .reverse()
-    .filter(({ scheduleId }) => {
-      counts.set(scheduleId, (counts.get(scheduleId) ?? 0) + 1);
-      return counts.get(scheduleId) <= KEPT_PER_SCHEDULE;
+    .filter(({ scheduleId, result }) => {
+      const group = `${scheduleId} ${MERELY_PASSED.includes(result)}`;
+      counts.set(group, (counts.get(group) ?? 0) + 1);
+      return counts.get(group) <= KEPT_PER_SCHEDULE;
     })
     .reverse();
 }

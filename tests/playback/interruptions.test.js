@@ -18,6 +18,18 @@ test("a call that outlives the process still ends in playback", async () => {
   expect(await family.soundAt("07:06:05")).toEqual(["a1", 55]);
 });
 
+test.each([
+  ["Previous", (family) => family.at("07:02", "previous"), "a1"],
+  ["an edit", (family) => family.editAt("07:02", { tracks: ["a2"] }), "a2"],
+])("%s during a brief loss of focus does not cancel the resume", async (name, act, track) => {
+  const family = await familyWith();
+  await family.at("07:01", "focusLost", { lasting: false });
+  await act(family);
+  expect(await family.soundAt("07:03")).toBeNull();
+  await family.at("07:03", "focusBack");
+  expect(await family.soundAt("07:03:01")).toEqual([track, 1]);
+});
+
 test("focus lost briefly comes back by itself, and focus lost for good waits for Play", async () => {
   const family = await familyWith();
   await family.at("07:01", "focusLost", { lasting: false });
@@ -103,6 +115,26 @@ describe("instant play", () => {
       await family.at("06:59", "playNow", { ...songs, end: "07:05" });
       expect(await family.soundAt("07:00:01")).toEqual([playInSilent ? "a1" : "b1", 1]);
     }
+  });
+
+  test("is not cut off by an edit that reopens a paused window", async () => {
+    const family = await familyWith({ tracks, plan });
+    await family.at("07:05", "pause");
+    await family.at("07:22", "playNow", songs);
+    await family.editAt("07:22:10", { end: "07:40" });
+    expect(await family.soundAt("07:22:21")).toEqual(["b2", 1]);
+    expect(await family.soundAt("07:24")).toBeNull();
+  });
+
+  test.each([
+    [["b3"], "ended", 0],
+    [songs.tracks, "failed", 1],
+  ])("with %j missing is %s", async (deleted, state, notices) => {
+    const family = await familyWith({ tracks, plan });
+    for (const track of deleted) await family.at("00:30", "deleteFile", { track });
+    await family.at("01:00", "playNow", songs);
+    await family.until("02:00");
+    expect([family.states(), family.notices().length]).toEqual([[state], notices]);
   });
 
   test("does not come back after a kill, and keeps its time", async () => {

@@ -53,6 +53,14 @@ describe.each(["sequential", "random"])("in %s order", (order) => {
   );
 });
 
+test("before giving up, a session tries the files that failed earlier in it", async () => {
+  const family = await familyWith({ tracks: tracksOf(2, 60) });
+  await family.at("01:00", "deleteFile", { track: "a1" });
+  await family.at("07:00:10", "restoreFile", { track: "a1" });
+  await family.at("07:00:20", "deleteFile", { track: "a2" });
+  expect([await family.soundAt("07:01:01"), family.notices()]).toEqual([["a1", 1], []]);
+});
+
 test("a failed window tries again when its schedule is saved", async () => {
   const family = await familyWith({ plan: { tracks: ["a1"] } });
   await family.at("01:00", "deleteFile", { track: "a1" });

@@ -22,6 +22,12 @@ test.each([
   expect(await family.soundAt([1, "07:00"])).toEqual(expected);
 });
 
+test("a track that a kill cuts off in its last second is finished", async () => {
+  const family = await familyWith({ tracks: { a1: 100.5, a2: 600 } });
+  await family.at("07:01:40", "kill");
+  expect(await family.soundAt("07:03:01")).toEqual(["a2", 1]);
+});
+
 test("rewinds do not add up over restarts in quick succession", async () => {
   const family = await familyWith();
   for (const time of ["07:05:00", "07:05:06", "07:05:12"]) {
@@ -37,6 +43,14 @@ test("Play after Pause goes on from the exact position, even after a kill", asyn
   await family.at("07:02", "kill");
   await family.at("07:02:30", "play");
   expect(await family.soundAt("07:02:31")).toEqual(["a1", 63]);
+});
+
+test("a pause within the rewound ten seconds is kept exactly through a kill", async () => {
+  const family = await familyWith({ plan: SHORT });
+  await family.at([1, "07:00:02"], "pause");
+  await family.at([1, "07:00:10"], "kill");
+  await family.at([1, "07:00:20"], "play");
+  expect(await family.soundAt([1, "07:00:21"])).toEqual(["a1", 113]);
 });
 
 test("a seek back moves the place back, from the app or the lock screen", async () => {

@@ -183,6 +183,23 @@ test("a window missed with the phone off shows as missed until the next one play
   expect(await cardOf(family, 1)).toEqual(["played", null]);
 });
 
+test("a window given to another nickname while paused still counts as played", async () => {
+  const family = await familyWith({ plan: SHORT });
+  await family.at("07:01", "pause");
+  await family.editAt("07:01:30", { nickname: "Joon" });
+  await family.until("08:00");
+  expect(await cardOf(family, 0)).toEqual(["played", null]);
+});
+
+test("weeks skipped by a wrong clock do not erase that today has played", async () => {
+  const family = await familyWith({ plan: SHORT });
+  for (const time of ["07:30", "07:31"])
+    await family.at(time, "setClock", { bySeconds: 30 * 86_400 });
+  await family.at("07:32", "setClock", { bySeconds: -60 * 86_400 - 3600 });
+  await family.until("12:00");
+  expect(family.states()).toEqual(["ended"]);
+});
+
 test("a schedule saved after its time was not missed", async () => {
   const family = await familyWith({ plan: null });
   await family.editAt("12:00");

@@ -1,7 +1,10 @@
 // Runs a JSON array of scenarios on the fake phone and prints their results. See docs/testing.md.
 import { readFileSync } from "node:fs";
 import { resolve } from "node:path";
-import { runScenario } from "../tests/support/phone/scenario.mjs";
+import { installPackages } from "./lib/commands.mjs";
+
+installPackages();
+const { runScenario } = await import("../tests/support/phone/scenario.mjs");
 
 const [file] = process.argv.slice(2);
 try {

@@ -1,6 +1,9 @@
 // Usage: npm run -s soak -- [DAYS] [SEED]
-import { liveRandomDays } from "../tests/support/soak/life.mjs";
-import { judge } from "../tests/support/soak/verdict.mjs";
+import { installPackages } from "./lib/commands.mjs";
+
+installPackages();
+const { liveRandomDays } = await import("../tests/support/soak/life.mjs");
+const { judge } = await import("../tests/support/soak/verdict.mjs");
 
 const [days = 1000, seed = 1] = process.argv.slice(2).map(Number);
 const { faults, windows, events, crashes, soundedMs, lostMs } = judge(

@@ -8,7 +8,11 @@ test("tracks can be reordered with the list that a phone loads", async () => {
   const user = await showApp(family);
   await user.tap(/^Story/);
   await user.tap(/^a3/);
+  // React retries a render that throws, so an unpatched list shows only as a logged error.
+  const logError = jest.spyOn(console, "error");
   await user.tap("Move up");
+  expect(logError.mock.calls.flat().filter((logged) => logged?.cause)).toEqual([]);
+  logError.mockRestore();
   await user.tap("Done");
   await user.tap("Save");
   await user.leave();

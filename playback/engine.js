@@ -91,12 +91,13 @@ export function createEngine({ store, device, crashReporter }) {
     }
   }
 
+  /** Resolves to the instant for which the sound is now right. */
   async function mendSound() {
-    do {
-      await lineup.review(clock.now());
-      if (!lineup.session()) return;
-      await attempt(() => service.hold(sessionNotice(store.get(), lineup.describe())));
-    } while (!(await lineup.drive()));
+    const now = clock.now();
+    await lineup.review(now);
+    if (!lineup.session()) return now;
+    await attempt(() => service.hold(sessionNotice(store.get(), lineup.describe())));
+    return (await lineup.drive()) ? now : mendSound();
   }
 
   async function reconcile(action) {
@@ -105,14 +106,15 @@ export function createEngine({ store, device, crashReporter }) {
       await action();
       lineup.session()?.observe();
     }
-    await mendSound();
+    // Planning from a later instant would lose a window that opened in between.
+    const now = await mendSound();
     publish();
 
     const session = lineup.session();
-    const now = clock.now();
     await attempt(() => planAhead(now));
     await attempt(() => alarms.setPrompt(view?.state === "blocked" ? (view.endsAt ?? 0) : null));
-    const untilChange = Math.min(agenda.nextChangeAfter(now), view?.endsAt ?? Infinity) - now;
+    const untilChange =
+      Math.min(agenda.nextChangeAfter(now), view?.endsAt ?? Infinity) - clock.now();
     sleepFor(Math.min(untilChange, session?.nextCheckInMs(lineup.endsAt()) ?? Infinity));
     // Read ahead, so that closing the session will not keep the next window waiting.
     if (session) store.load(historyNameFor(session));

@@ -45,6 +45,16 @@ test("an alarm starts the closed app once, reading no history and no holiday fil
   expect(phone.wakeSystem.plannedWakes()).toHaveLength(14);
 });
 
+test("a start that passes in the middle of a run is not planned away", async () => {
+  await setUp();
+  await family.until(seoul(0, "07:00") - 1);
+  phone.sabotage.utcOffsetMinutes = () => {
+    phone.timeline.now = Math.max(phone.timeline.now, seoul(0, "07:00") + 1);
+  };
+  phone.startProcess();
+  expect(await family.soundAt("07:00:01")).toEqual(["a1", 1]);
+});
+
 test("the notification's buttons restart the track and stop for today", async () => {
   await setUp();
   await family.until("07:01");

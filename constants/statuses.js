@@ -15,8 +15,3 @@ export const STATUSES = {
   failed: { label: "files not found", icon: "alert-circle-outline", tone: "trouble" },
   missed: { label: "missed", icon: "alert-circle-outline", tone: "trouble" },
 };
-
-export const ORDER_CHOICES = [
-  { value: "sequential", label: "Sequential" },
-  { value: "random", label: "Random" },
-];

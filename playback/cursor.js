@@ -96,10 +96,14 @@ export function createCursor({ store, device }, program, restoredPlace) {
     return { track: trackOf(trackAt(list(), steps)), savedMs: positionMs, playheadMs };
   }
 
+  /** The list that follows the current track, and the steps to its first turn. */
+  function whatFollows() {
+    return orderChanged() ? [program.read(), 0] : [list(), (targetSteps() ?? 0) + 1];
+  }
+
   function upcoming(count) {
-    return orderChanged()
-      ? playableTracks(program.read(), 0, 1, count, isPlayable)
-      : playableTracks(list(), (targetSteps() ?? 0) + 1, 1, count, isPlayable);
+    const [following, from] = whatFollows();
+    return playableTracks(following, from, 1, count, isPlayable);
   }
 
   return {
@@ -129,9 +133,7 @@ export function createCursor({ store, device }, program, restoredPlace) {
     /** What follows the current track until the list loops or reshuffles; at its end, the next pass. */
     remaining() {
       if (!program.read()) return [];
-      const [current, from] = orderChanged()
-        ? [program.read(), 0]
-        : [list(), (targetSteps() ?? 0) + 1];
+      const [current, from] = whatFollows();
       const count = turnsLeft(current) > from ? turnsLeft(current) - from : current.trackIds.length;
       const turns = Array.from({ length: count }, (_, index) => trackAt(current, from + index));
       return [...new Set(turns)].filter(isPlayable);

@@ -1,3 +1,4 @@
+import { isSessionOf } from "../rules/occurrences";
 import { newOutcome, mayStart, outcomeOf, withOutcomes } from "../rules/outcomes";
 import { activeProfiles, scheduleTitle, trackIdsOf } from "../storage/queries";
 import { byId } from "../utils/rows";
@@ -27,10 +28,6 @@ export function createLineup(app, agenda) {
     if (session.kind === "instant") await close("stopped");
   }
 
-  function isLive({ schedule, date }) {
-    return session?.scheduleId === schedule.id && session.date === date;
-  }
-
   /** Only storage that could not be read leaves a schedule with no known track. */
   function hasTracks({ schedule }) {
     const library = byId(store.get().tracks);
@@ -44,7 +41,7 @@ export function createLineup(app, agenda) {
         await close("stopped");
       }
     } else if (session) {
-      const own = open.find(isLive);
+      const own = open.find((occurrence) => isSessionOf(occurrence, session));
       if (!own) return close("closed");
       session.keepUpWith(own.schedule);
       if (own.schedule.profileId !== session.profileId) await handOver(app, session, own);
@@ -67,7 +64,7 @@ export function createLineup(app, agenda) {
   /** Starts the latest open window that has playing to do, unless it is playing already. */
   async function openDueWindow(open) {
     for (const occurrence of [...open].reverse()) {
-      if (isLive(occurrence)) return;
+      if (isSessionOf(occurrence, session)) return;
       if (!mayStart(occurrence, store.get().outcomes)) continue;
       const earlier = outcomeOf(occurrence, store.get().outcomes);
       // A window that would open paused has nothing to take the speaker for.

@@ -23,7 +23,7 @@ export function createSession(app, program, live) {
   const deck = createDeck(app, cursor);
   const transport = createTransport(device, { paused: live.session.state === "paused" });
   let row = live.session;
-  let occurrence = { date: live.date, startMinute: live.startMinute };
+  let { startMinute } = live;
   let lastSave = { key: null, uptimeMs: -Infinity, positionMs: null };
   let observedAt = Date.parse(live.savedAt);
   let searching = false;
@@ -32,7 +32,8 @@ export function createSession(app, program, live) {
   function record() {
     const days = Object.entries(row.listenedByDate).map(([date, ms]) => [date, Math.round(ms)]);
     return {
-      ...occurrence,
+      date: live.date,
+      startMinute,
       place: cursor.place(),
       savedAt: toIso(observedAt),
       session: {
@@ -46,7 +47,7 @@ export function createSession(app, program, live) {
 
   function saveIfDue() {
     const { trackId, positionMs } = cursor.place();
-    const key = `${transport.state()} ${trackId} ${occurrence.startMinute}`;
+    const key = `${transport.state()} ${trackId} ${startMinute}`;
     const overdue = clock.uptime() - lastSave.uptimeMs >= SAVE_EVERY_MS;
     const sounding = deck.reading()?.playing;
     const moved = sounding ? positionMs < lastSave.positionMs : positionMs !== lastSave.positionMs;
@@ -114,7 +115,7 @@ export function createSession(app, program, live) {
 
     /** An edit that keeps the window open does not make a new occurrence of it. */
     keepUpWith(schedule) {
-      occurrence = { ...occurrence, startMinute: schedule.startMinute };
+      startMinute = schedule.startMinute;
     },
 
     /** Counts from here on in another PlaySession row. */
@@ -127,9 +128,8 @@ export function createSession(app, program, live) {
       return searching ? 0 : Math.min(transport.nextCheckInMs(), Math.max(untilFade, FADE_STEP_MS));
     },
 
-    /** Silences the speaker and stores the place. Returns the final record. */
+    /** Stores the place, once the speaker is silent. Returns the final record. */
     finish() {
-      speaker.unload();
       cursor.settle();
       return record();
     },

@@ -56,6 +56,11 @@ export function dueAround(today, state, offsetAt) {
     .sort((a, b) => a.start - b.start);
 }
 
+/** Whether `session`, which may be null, is playing this occurrence. */
+export function isSessionOf({ schedule, date }, session) {
+  return session?.scheduleId === schedule.id && session.date === date;
+}
+
 export function isOpen({ start, end }, now) {
   return start <= now && now < end;
 }

@@ -2,7 +2,13 @@
 // "stopped" (for instant play), "silent", "failed", "missed", "holiday" or "skipped".
 import { byId } from "../utils/rows";
 import { dateAt, datesAround } from "./calendar";
-import { closingMinute, occurrenceId, occurrencesOn, reasonNotDue } from "./occurrences";
+import {
+  closingMinute,
+  isSessionOf,
+  occurrenceId,
+  occurrencesOn,
+  reasonNotDue,
+} from "./occurrences";
 
 const KEPT_PER_SCHEDULE = 14;
 const MERELY_PASSED = ["missed", "holiday", "skipped"];
@@ -76,9 +82,7 @@ export function unrecordedOutcomes(now, state, offsetAt) {
  * not being due, "upcoming", or "passed" when its time went by before the schedule was saved.
  */
 export function statusOf(occurrence, state, session, now) {
-  if (session?.scheduleId === occurrence.schedule.id && session.date === occurrence.date) {
-    return session.state;
-  }
+  if (isSessionOf(occurrence, session)) return session.state;
   const reason = reasonNotDue(occurrence, state);
   if (reason === "off" || reason === "skipped") return reason;
   const outcome = outcomeOf(occurrence, state.outcomes);

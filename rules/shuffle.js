@@ -5,7 +5,7 @@ import { drawRound, insertAnywhere, mendRound } from "./rounds";
 const TURNS_KEPT_BEHIND = 50;
 const TURNS_DRAWN_AHEAD = 8;
 
-function countTurns(rounds) {
+export function countTurns(rounds) {
   return rounds.reduce((sum, round) => sum + round.length, 0);
 }
 

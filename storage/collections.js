@@ -1,4 +1,6 @@
 // What is stored under which key, and what a value must look like to be believed.
+import { DAY_MINUTES } from "../constants/time";
+import { countTurns } from "../rules/shuffle";
 import { byId } from "../utils/rows";
 
 export const FORMAT_VERSION = 1;
@@ -10,7 +12,7 @@ const isText = (value) => typeof value === "string";
 const isFlag = (value) => typeof value === "boolean";
 const isAmount = (value) => typeof value === "number" && value >= 0;
 const isCount = (value) => Number.isInteger(value) && value >= 0;
-const isMinute = (value) => isCount(value) && value < 1440;
+const isMinute = (value) => isCount(value) && value < DAY_MINUTES;
 const isObject = (value) => typeof value === "object" && value !== null && !Array.isArray(value);
 
 function isShuffle(shuffle) {
@@ -21,7 +23,7 @@ function isShuffle(shuffle) {
     isCount(shuffle.reached) &&
     isAmount(shuffle.positionMs) &&
     shuffle.cursor <= shuffle.reached &&
-    shuffle.reached < shuffle.rounds.reduce((sum, round) => sum + round.length, 0)
+    shuffle.reached < countTurns(shuffle.rounds)
   );
 }
 

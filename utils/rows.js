@@ -18,7 +18,7 @@ export function patchRow(rows, id, fields) {
 }
 
 export function upsertRow(rows, row) {
-  return byId(rows).has(row.id) ? patchRow(rows, row.id, row) : [...rows, row];
+  return rows.some(({ id }) => id === row.id) ? patchRow(rows, row.id, row) : [...rows, row];
 }
 
 /** Ten characters keep the largest schedule lists within one stored value. */

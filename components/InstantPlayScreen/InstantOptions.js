@@ -1,13 +1,12 @@
 import { Divider } from "react-native-paper";
-import { ORDER_CHOICES } from "../../constants/statuses";
 import ButtonRow from "../../ui/ButtonRow";
 import Cell from "../../ui/Cell";
-import ChoiceChips from "../../ui/ChoiceChips";
 import Field from "../../ui/Field";
 import Label from "../../ui/Label";
 import Strip from "../../ui/Strip";
 import ToggleRow from "../../ui/ToggleRow";
 import NicknameChips from "../shared/NicknameChips";
+import OrderField from "../shared/OrderField";
 import TimeField from "../shared/TimeField";
 
 const TABS = { tracks: "Tracks", schedule: "From schedule" };
@@ -24,14 +23,7 @@ export default function InstantOptions({ instant }) {
           onChange={(profileId) => change({ profileId })}
         />
       </Field>
-      <Field label="Order">
-        <ChoiceChips
-          label="Order"
-          choices={ORDER_CHOICES}
-          value={form.order}
-          onChange={(order) => change({ order })}
-        />
-      </Field>
+      <OrderField value={form.order} onChange={(order) => change({ order })} />
       <ToggleRow
         label="Set an end time"
         note={hasEnd ? "The list loops until then." : "Without one, the list plays once."}

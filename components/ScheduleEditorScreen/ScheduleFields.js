@@ -1,15 +1,14 @@
 import { StyleSheet } from "react-native";
 import { GAP } from "../../constants/spacing";
-import { ORDER_CHOICES } from "../../constants/statuses";
 import { useApp } from "../../context/AppContext";
 import ButtonRow from "../../ui/ButtonRow";
-import ChoiceChips from "../../ui/ChoiceChips";
 import Field from "../../ui/Field";
 import Label from "../../ui/Label";
 import Stack from "../../ui/Stack";
 import TextField from "../../ui/TextField";
 import ToggleRow from "../../ui/ToggleRow";
 import NicknameChips from "../shared/NicknameChips";
+import OrderField from "../shared/OrderField";
 import TimeField from "../shared/TimeField";
 import ChooseTracks from "./ChooseTracks";
 import NextUp from "./NextUp";
@@ -45,14 +44,7 @@ export default function ScheduleFields({ editor, track }) {
       <Field {...watched("trackIds")}>
         <ChooseTracks trackIds={draft.trackIds} onChange={set("trackIds")} />
       </Field>
-      <Field label="Order">
-        <ChoiceChips
-          label="Order"
-          choices={ORDER_CHOICES}
-          value={draft.order}
-          onChange={set("order")}
-        />
-      </Field>
+      <OrderField value={draft.order} onChange={set("order")} />
       <Stack gap="hair">
         <ToggleRow
           label="Skip holidays"

@@ -7,7 +7,7 @@ import { useEdit } from "../../hooks/shared/useEdit";
 import { useMinute, useSession } from "../../hooks/shared/usePlayback";
 import { useStored } from "../../hooks/shared/useStored";
 import { useToday } from "../../hooks/shared/useToday";
-import { isOpen } from "../../rules/occurrences";
+import { isOpen, isSessionOf } from "../../rules/occurrences";
 import { lastTimeUnplayed, statusOf } from "../../rules/outcomes";
 import { reopenOccurrence } from "../../storage/occurrenceEdits";
 import { listOf, nicknameOf, scheduleTitle, titleOf } from "../../storage/queries";
@@ -27,7 +27,7 @@ export default function ScheduleCard({ occurrence, opensPlayer, control }) {
   const list = listOf(state, schedule);
   const status = statusOf(occurrence, state, session, now);
   const lastTime = STATUSES[lastTimeUnplayed(occurrence, state.outcomes, session, today)];
-  const isLive = session?.scheduleId === schedule.id && session.date === date;
+  const isLive = isSessionOf(occurrence, session);
   const reopenLabel = { skipped: "Undo skip", stopped: isOpen(occurrence, now) && "Resume" }[
     status
   ];

@@ -3,7 +3,7 @@ import { CORNER } from "../constants/corners";
 import { PALETTE } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import Glyph from "./Glyph";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Tappable from "./Tappable";
 
 const KINDS = {
@@ -19,9 +19,9 @@ export default function ActionButton({ kind = "second", icon, children, style, .
   return (
     <Tappable style={[styles.button, { backgroundColor: ground }, style]} {...props}>
       {icon && <Glyph name={icon} size={20} color={ink} />}
-      <Label kind="title" centred style={[styles.label, { color: ink }]}>
+      <Lettering kind="title" centred style={[styles.label, { color: ink }]}>
         {children}
-      </Label>
+      </Lettering>
     </Tappable>
   );
 }

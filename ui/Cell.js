@@ -3,7 +3,7 @@ import { CORNER } from "../constants/corners";
 import { PALETTE } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import { TYPE_WEIGHT } from "../constants/typeWeights";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Tappable from "./Tappable";
 
 /** One of several equal parts of a strip, such as a weekday. `children` go under its text. */
@@ -11,14 +11,14 @@ export default function Cell({ text, chosen, children, ...props }) {
   return (
     <Tappable style={styles.target} {...props}>
       <View style={[styles.face, chosen && styles.chosen]}>
-        <Label
+        <Lettering
           kind="note"
           centred
           maxFontSizeMultiplier={1.2}
           style={[styles.text, chosen && styles.chosenText]}
         >
           {text}
-        </Label>
+        </Lettering>
         {children}
       </View>
     </Tappable>

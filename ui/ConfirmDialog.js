@@ -1,6 +1,6 @@
 import ActionButton from "./ActionButton";
 import DarkDialog from "./DarkDialog";
-import Label from "./Label";
+import Lettering from "./Lettering";
 
 export default function ConfirmDialog({
   title,
@@ -28,7 +28,7 @@ export default function ConfirmDialog({
         </>
       }
     >
-      <Label>{message}</Label>
+      <Lettering>{message}</Lettering>
     </DarkDialog>
   );
 }

@@ -3,7 +3,7 @@ import { Dialog, Portal } from "react-native-paper";
 import { CORNER } from "../constants/corners";
 import { GAP } from "../constants/spacing";
 import ButtonRow from "./ButtonRow";
-import Label from "./Label";
+import Lettering from "./Lettering";
 
 /** Shown while mounted. With `hasInput` it sits at the top, clear of the keyboard, until answered. */
 export default function DarkDialog({ title, hasInput, onDismiss, buttons, children }) {
@@ -23,9 +23,9 @@ export default function DarkDialog({ title, hasInput, onDismiss, buttons, childr
           style={styles.scroller}
           contentContainerStyle={styles.content}
         >
-          <Label kind="heading" numberOfLines={3}>
+          <Lettering kind="heading" numberOfLines={3}>
             {title}
-          </Label>
+          </Lettering>
           {children}
           <ButtonRow align="flex-end">{buttons}</ButtonRow>
         </ScrollView>

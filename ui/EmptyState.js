@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native";
 import { GAP } from "../constants/spacing";
 import Glyph from "./Glyph";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Stack from "./Stack";
 
 export default function EmptyState({ icon, title, message, children }) {
   return (
     <Stack style={styles.centre}>
       <Glyph name={icon} size={48} />
-      <Label kind="heading" centred>
+      <Lettering kind="heading" centred>
         {title}
-      </Label>
-      {message && <Label centred>{message}</Label>}
+      </Lettering>
+      {message && <Lettering centred>{message}</Lettering>}
       {children}
     </Stack>
   );

@@ -1,4 +1,4 @@
-import Label from "./Label";
+import Lettering from "./Lettering";
 import ProblemText from "./ProblemText";
 import Stack from "./Stack";
 
@@ -6,7 +6,7 @@ import Stack from "./Stack";
 export default function Field({ label, problem, children, onLayout }) {
   return (
     <Stack gap="small" onLayout={onLayout}>
-      {label && <Label kind="title">{label}</Label>}
+      {label && <Lettering kind="title">{label}</Lettering>}
       {children}
       <ProblemText>{problem}</ProblemText>
     </Stack>

@@ -1,4 +1,4 @@
-import Label from "./Label";
+import Lettering from "./Lettering";
 import RowCard from "./RowCard";
 
 /** A card that tells the user something, with what they can do about it below. */
@@ -11,7 +11,7 @@ export default function Notice({
 }) {
   return (
     <RowCard tone={tone} icon={icon} title={title}>
-      {message ? <Label>{message}</Label> : null}
+      {message ? <Lettering>{message}</Lettering> : null}
       {children}
     </RowCard>
   );

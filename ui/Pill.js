@@ -3,13 +3,13 @@ import { CORNER } from "../constants/corners";
 import { PALETTE, TONES } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import { TYPE_WEIGHT } from "../constants/typeWeights";
-import Label from "./Label";
+import Lettering from "./Lettering";
 
 export default function Pill({ tone = "plain", children }) {
   return (
-    <Label kind="note" centred style={[styles.pill, { color: TONES[tone].accent }]}>
+    <Lettering kind="note" centred style={[styles.pill, { color: TONES[tone].accent }]}>
       {children}
-    </Label>
+    </Lettering>
   );
 }
 

@@ -3,7 +3,7 @@ import { CORNER } from "../constants/corners";
 import { PALETTE, TONES } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import Glyph from "./Glyph";
-import Label from "./Label";
+import Lettering from "./Lettering";
 
 /** An error, on a ground of its own: red cannot be read on the page colour. */
 export default function ProblemText({ children }) {
@@ -11,7 +11,7 @@ export default function ProblemText({ children }) {
   return (
     <View role="alert" style={styles.box}>
       <Glyph name="alert-circle-outline" size={20} color={PALETTE.danger} />
-      <Label style={styles.text}>{children}</Label>
+      <Lettering style={styles.text}>{children}</Lettering>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { CORNER } from "../constants/corners";
 import { PALETTE, TONES } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import Glyph from "./Glyph";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Pill from "./Pill";
 import Tappable from "./Tappable";
 
@@ -37,14 +37,14 @@ export default function RowCard({
             </View>
           )}
           <View style={styles.words}>
-            <Label kind="title" numberOfLines={2}>
+            <Lettering kind="title" numberOfLines={2}>
               {title}
-            </Label>
-            {subtitle ? <Label kind="cardNote">{subtitle}</Label> : null}
+            </Lettering>
+            {subtitle ? <Lettering kind="cardNote">{subtitle}</Lettering> : null}
           </View>
           {(figure || pill) && (
             <View style={styles.aside}>
-              {figure && <Label kind="title">{figure}</Label>}
+              {figure && <Lettering kind="title">{figure}</Lettering>}
               {pill && <Pill tone={tone}>{pill}</Pill>}
             </View>
           )}

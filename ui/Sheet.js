@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PALETTE } from "../constants/palette";
 import { GAP, WIDEST_PAGE } from "../constants/spacing";
 import GlyphButton from "./GlyphButton";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Page from "./Page";
 
 /** A full-screen picker over the current screen, shown while mounted. */
@@ -20,9 +20,9 @@ export default function Sheet({ title, onClose, footer, children }) {
       <View style={[styles.sheet, { paddingTop: top }]}>
         <View style={styles.header}>
           <GlyphButton icon="close-outline" label="Close" onPress={onClose} />
-          <Label kind="heading" style={styles.title}>
+          <Lettering kind="heading" style={styles.title}>
             {title}
-          </Label>
+          </Lettering>
         </View>
         <Page footer={footer}>{children}</Page>
       </View>

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { GAP, TOUCH_SIZE } from "../constants/spacing";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Toggle from "./Toggle";
 
 export default function ToggleRow({ label, note, value, onChange }) {
@@ -12,8 +12,8 @@ export default function ToggleRow({ label, note, value, onChange }) {
         onPress={() => onChange(!value)}
         style={styles.words}
       >
-        <Label kind="title">{label}</Label>
-        {note && <Label kind="note">{note}</Label>}
+        <Lettering kind="title">{label}</Lettering>
+        {note && <Lettering kind="note">{note}</Lettering>}
       </Pressable>
       <Toggle label={label} value={value} onChange={onChange} />
     </View>

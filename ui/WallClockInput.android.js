@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { GAP } from "../constants/spacing";
 import { formatDate, formatTimeOfDay } from "../utils/format";
 import { MINUTE_MS } from "../constants/time";
-import Label from "./Label";
+import Lettering from "./Lettering";
 import Tappable from "./Tappable";
 import { INPUT_LOOK } from "./TextField";
 
@@ -24,7 +24,7 @@ export default function WallClockInput({ label, mode, value, uses24Hours, onChan
 
   return (
     <Tappable aria-label={`${label}, ${text}`} onPress={openPicker} style={styles.input}>
-      <Label kind="title">{text}</Label>
+      <Lettering kind="title">{text}</Lettering>
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import { BACKGROUND_ADVICE } from "../../constants/batterySteps";
 import { useApp } from "../../context/AppContext";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import MakerSteps from "./MakerSteps";
 
@@ -9,11 +9,11 @@ export default function BatteryHelp() {
   const { title, summary, facts } = BACKGROUND_ADVICE[system.name];
   return (
     <Page scrolls>
-      <Label kind="heading">{title}</Label>
-      <Label>{summary}</Label>
+      <Lettering kind="heading">{title}</Lettering>
+      <Lettering>{summary}</Lettering>
       {system.name === "android" && <MakerSteps />}
       {facts.map((fact) => (
-        <Label key={fact}>{fact}</Label>
+        <Lettering key={fact}>{fact}</Lettering>
       ))}
     </Page>
   );

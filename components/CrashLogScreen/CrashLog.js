@@ -6,7 +6,7 @@ import { dateAt, minuteAt } from "../../rules/calendar";
 import ActionButton from "../../ui/ActionButton";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import RowCard from "../../ui/RowCard";
 import { formatDate, formatTimeOfDay } from "../../utils/format";
@@ -40,9 +40,9 @@ export default function CrashLog() {
         items={crashLog}
         renderRow={({ at, message, stack }) => (
           <RowCard icon="bug-outline" title={message} subtitle={describeInstant(at, device.clock)}>
-            <Label kind="cardNote" selectable>
+            <Lettering kind="cardNote" selectable>
               {stack || message}
-            </Label>
+            </Lettering>
           </RowCard>
         )}
       />

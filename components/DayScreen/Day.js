@@ -10,7 +10,7 @@ import { scheduleTitle } from "../../storage/queries";
 import { setScheduleEnabled } from "../../storage/scheduleEdits";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import Toggle from "../../ui/Toggle";
 import { formatDate } from "../../utils/format";
@@ -45,9 +45,9 @@ export default function Day({ chosenDate }) {
               schedules={schedules}
               onChange={(next) => navigation.setParams({ date: next })}
             />
-            <Label kind="heading">
+            <Lettering kind="heading">
               {date === today ? "Today" : formatDate(date, "dddd D MMMM")}
-            </Label>
+            </Lettering>
           </>
         }
         empty={<EmptyState icon="calendar-clear-outline" title="No schedules on this day" />}

@@ -5,7 +5,7 @@ import { GAP } from "../../constants/spacing";
 import { TYPE_WEIGHT } from "../../constants/typeWeights";
 import { weekdayBit } from "../../rules/calendar";
 import Cell from "../../ui/Cell";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Strip from "../../ui/Strip";
 import { formatCount, formatDate } from "../../utils/format";
 
@@ -25,9 +25,9 @@ export default function WeekStrip({ dates, chosen, schedules, onChange }) {
             chosen={date === chosen}
             onPress={() => onChange(date)}
           >
-            <Label kind="note" centred maxFontSizeMultiplier={1.2} style={styles.badge}>
+            <Lettering kind="note" centred maxFontSizeMultiplier={1.2} style={styles.badge}>
               {count}
-            </Label>
+            </Lettering>
           </Cell>
         );
       })}

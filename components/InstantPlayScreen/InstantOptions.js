@@ -2,7 +2,7 @@ import { Divider } from "react-native-paper";
 import ButtonRow from "../../ui/ButtonRow";
 import Cell from "../../ui/Cell";
 import Field from "../../ui/Field";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Strip from "../../ui/Strip";
 import ToggleRow from "../../ui/ToggleRow";
 import NicknameChips from "../shared/NicknameChips";
@@ -39,7 +39,7 @@ export default function InstantOptions({ instant }) {
           />
         </ButtonRow>
       )}
-      {instant.endsTomorrow && <Label>Ends tomorrow.</Label>}
+      {instant.endsTomorrow && <Lettering>Ends tomorrow.</Lettering>}
       <Divider />
       <Strip role="tablist">
         {Object.entries(TABS).map(([tab, text]) => (

@@ -4,7 +4,7 @@ import { useApp } from "../../context/AppContext";
 import { useStored } from "../../hooks/shared/useStored";
 import { minuteAt } from "../../rules/calendar";
 import { nicknameOf, titleOf } from "../../storage/queries";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Stack from "../../ui/Stack";
 import { formatTimeOfDay } from "../../utils/format";
 
@@ -23,11 +23,11 @@ export default function NowPlaying({ session }) {
 
   return (
     <Stack gap="tight">
-      <Label centred>{`${session.label} · ${nicknameOf(state, session.profileId)}`}</Label>
-      <Label centred>{[until, HOLD_UPS[session.state]].filter(Boolean).join(" · ")}</Label>
-      <Label kind="heading" centred numberOfLines={3} style={styles.title}>
+      <Lettering centred>{`${session.label} · ${nicknameOf(state, session.profileId)}`}</Lettering>
+      <Lettering centred>{[until, HOLD_UPS[session.state]].filter(Boolean).join(" · ")}</Lettering>
+      <Lettering kind="heading" centred numberOfLines={3} style={styles.title}>
         {session.trackId ? titleOf(state, session.trackId) : "Looking for a track"}
-      </Label>
+      </Lettering>
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { useStored } from "../../hooks/shared/useStored";
 import ActionButton from "../../ui/ActionButton";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import { byId } from "../../utils/rows";
 import TrackCard from "../shared/TrackCard";
@@ -41,9 +41,9 @@ export default function Player() {
             <NowPlaying session={session} />
             <SeekBar />
             <PlayerControls session={session} />
-            <Label kind="heading">
+            <Lettering kind="heading">
               {remaining.length > 0 ? "Up next" : "This is the last track"}
-            </Label>
+            </Lettering>
           </>
         }
       />

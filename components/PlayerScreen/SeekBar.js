@@ -5,7 +5,7 @@ import { PALETTE } from "../../constants/palette";
 import { TOUCH_SIZE } from "../../constants/spacing";
 import { useApp } from "../../context/AppContext";
 import { usePosition } from "../../hooks/shared/usePlayback";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import { formatPosition } from "../../utils/format";
 
 export default function SeekBar() {
@@ -21,10 +21,10 @@ export default function SeekBar() {
 
   return (
     <View>
-      <Label kind="figure" centred testID="position">
+      <Lettering kind="figure" centred testID="position">
         {formatPosition(shownMs)}
-      </Label>
-      {durationMs > 0 && <Label centred>{`of ${formatPosition(durationMs)}`}</Label>}
+      </Lettering>
+      {durationMs > 0 && <Lettering centred>{`of ${formatPosition(durationMs)}`}</Lettering>}
       <Slider
         accessibilityLabel="Position"
         aria-valuemin={0}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useStored } from "../../hooks/shared/useStored";
 import ActionButton from "../../ui/ActionButton";
 import ButtonRow from "../../ui/ButtonRow";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Sheet from "../../ui/Sheet";
 import { formatCount } from "../../utils/format";
 import TrackChecklist from "../shared/TrackChecklist";
@@ -20,9 +20,9 @@ export default function ChooseTracks({ trackIds, onChange }) {
 
   return (
     <ButtonRow align="space-between">
-      <Label kind="title">
+      <Lettering kind="title">
         {trackIds.length > 0 ? formatCount(trackIds.length, "track") : "Tracks"}
-      </Label>
+      </Lettering>
       <ActionButton icon="musical-notes-outline" onPress={() => setPicked(new Set(trackIds))}>
         Choose tracks
       </ActionButton>

@@ -4,7 +4,7 @@ import { drawFor, liveListOf } from "../../storage/queries";
 import { listAfterEdit, START_OVER } from "../../storage/scheduleEdits";
 import ActionButton from "../../ui/ActionButton";
 import ButtonRow from "../../ui/ButtonRow";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Notice from "../../ui/Notice";
 import { byId } from "../../utils/rows";
 import { describePlace } from "../shared/describePlace";
@@ -30,7 +30,7 @@ export default function NextUp({ draft, onChange }) {
       title="Place in the list"
       message={describePlace(state, list, { namesRandomTrack: true })}
     >
-      <Label kind="cardNote">Tap a track to play it next or to move it.</Label>
+      <Lettering kind="cardNote">Tap a track to play it next or to move it.</Lettering>
       <ButtonRow>
         {draft.newPlace ? (
           <ActionButton onPress={() => onChange(null)}>Keep the old place</ActionButton>

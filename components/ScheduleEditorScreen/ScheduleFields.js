@@ -3,7 +3,7 @@ import { GAP } from "../../constants/spacing";
 import { useApp } from "../../context/AppContext";
 import ButtonRow from "../../ui/ButtonRow";
 import Field from "../../ui/Field";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Stack from "../../ui/Stack";
 import TextField from "../../ui/TextField";
 import ToggleRow from "../../ui/ToggleRow";
@@ -36,7 +36,9 @@ export default function ScheduleFields({ editor, track }) {
           <TimeField label="Start time" minute={draft.startMinute} onChange={set("startMinute")} />
           <TimeField label="End time" minute={draft.endMinute} onChange={set("endMinute")} />
         </ButtonRow>
-        {draft.endMinute < draft.startMinute && <Label kind="note">Ends the next day.</Label>}
+        {draft.endMinute < draft.startMinute && (
+          <Lettering kind="note">Ends the next day.</Lettering>
+        )}
       </Field>
       <Field label="Days" {...watched("weekdays")}>
         <WeekdayToggles weekdays={draft.weekdays} onChange={set("weekdays")} />

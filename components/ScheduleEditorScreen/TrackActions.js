@@ -2,7 +2,7 @@ import { useStored } from "../../hooks/shared/useStored";
 import { titleOf } from "../../storage/queries";
 import ActionButton from "../../ui/ActionButton";
 import DarkDialog from "../../ui/DarkDialog";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Stack from "../../ui/Stack";
 
 /** What can be done with one track of the list. Moving it here needs no dragging. */
@@ -27,7 +27,7 @@ export default function TrackActions({ trackId, trackIds, onChange, onClose }) {
         </ActionButton>
       }
     >
-      <Label aria-live="polite">{`Track ${index + 1} of ${trackIds.length}`}</Label>
+      <Lettering aria-live="polite">{`Track ${index + 1} of ${trackIds.length}`}</Lettering>
       <Stack gap="small">
         <ActionButton icon="bookmark-outline" onPress={() => finishWith({ newPlace: trackId })}>
           Play this next

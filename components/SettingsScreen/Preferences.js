@@ -6,7 +6,7 @@ import { useStored } from "../../hooks/shared/useStored";
 import { settingsOf } from "../../storage/queries";
 import { saveSettings } from "../../storage/settingsEdits";
 import ActionButton from "../../ui/ActionButton";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import ToggleRow from "../../ui/ToggleRow";
 import HolidayRegion from "./HolidayRegion";
@@ -23,16 +23,16 @@ export default function Preferences() {
 
   return (
     <Page scrolls>
-      <Label kind="heading">Holidays</Label>
+      <Lettering kind="heading">Holidays</Lettering>
       <HolidayRegion />
       <ManualHolidays />
       <Divider />
-      <Label kind="heading">Playing on time</Label>
+      <Lettering kind="heading">Playing on time</Lettering>
       <ActionButton icon="battery-half-outline" onPress={() => navigation.navigate("BatteryHelp")}>
         Battery help
       </ActionButton>
       <Divider />
-      <Label kind="heading">Privacy</Label>
+      <Lettering kind="heading">Privacy</Lettering>
       <ToggleRow
         label="Crash reporting"
         note="Errors are logged on this device only."
@@ -47,12 +47,12 @@ export default function Preferences() {
         {...switchFor("adsConsent")}
       />
       <Divider />
-      <Label kind="heading">About</Label>
-      <Label>{`Version ${Constants.expoConfig?.version}`}</Label>
-      <Label kind="note">
+      <Lettering kind="heading">About</Lettering>
+      <Lettering>{`Version ${Constants.expoConfig?.version}`}</Lettering>
+      <Lettering kind="note">
         Holiday dates come from the date-holidays project and Wikipedia, under the CC BY-SA 4.0
         licence.
-      </Label>
+      </Lettering>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { List } from "react-native-paper";
 import { GAP } from "../../constants/spacing";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import RowCard from "../../ui/RowCard";
 import { formatDate } from "../../utils/format";
 import WeekChart from "./WeekChart";
@@ -10,10 +10,10 @@ export default function Totals({ summary: { todayMinutes, week, month } }) {
   return (
     <>
       <View>
-        <Label kind="figure" centred testID="today-minutes">
+        <Lettering kind="figure" centred testID="today-minutes">
           {todayMinutes}
-        </Label>
-        <Label centred>{todayMinutes === 1 ? "minute today" : "minutes today"}</Label>
+        </Lettering>
+        <Lettering centred>{todayMinutes === 1 ? "minute today" : "minutes today"}</Lettering>
       </View>
       <RowCard
         icon="bar-chart-outline"
@@ -33,7 +33,7 @@ export default function Totals({ summary: { todayMinutes, week, month } }) {
           <List.Item
             key={date}
             title={formatDate(date, "ddd D MMM")}
-            right={() => <Label kind="title">{`${minutes} min`}</Label>}
+            right={() => <Lettering kind="title">{`${minutes} min`}</Lettering>}
             style={styles.day}
           />
         ))}

@@ -1,5 +1,7 @@
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 
 export default function BatterySteps({ maker }) {
-  return maker.steps.map((step, index) => <Label key={step}>{`${index + 1}. ${step}`}</Label>);
+  return maker.steps.map((step, index) => (
+    <Lettering key={step}>{`${index + 1}. ${step}`}</Lettering>
+  ));
 }

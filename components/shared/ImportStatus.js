@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from "react-native";
 import ActionButton from "../../ui/ActionButton";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import Meter from "../../ui/Meter";
 import Notice from "../../ui/Notice";
 import ProblemText from "../../ui/ProblemText";
@@ -34,7 +34,9 @@ export default function ImportStatus({ importer }) {
       {failures.length > 0 && (
         <ScrollView nestedScrollEnabled tabIndex={0} style={styles.failures}>
           {failures.map((failure, index) => (
-            <Label key={index}>{`“${failure.name}” wasn't added: ${failure.problem}.`}</Label>
+            <Lettering
+              key={index}
+            >{`“${failure.name}” wasn't added: ${failure.problem}.`}</Lettering>
           ))}
         </ScrollView>
       )}

@@ -12,7 +12,7 @@ import { lastTimeUnplayed, statusOf } from "../../rules/outcomes";
 import { reopenOccurrence } from "../../storage/occurrenceEdits";
 import { listOf, nicknameOf, scheduleTitle, titleOf } from "../../storage/queries";
 import ActionButton from "../../ui/ActionButton";
-import Label from "../../ui/Label";
+import Lettering from "../../ui/Lettering";
 import RowCard from "../../ui/RowCard";
 import { formatCount, formatTimeRange } from "../../utils/format";
 import { describePlace } from "./describePlace";
@@ -49,12 +49,14 @@ export default function ScheduleCard({ occurrence, opensPlayer, control }) {
     >
       <View style={styles.row}>
         <View style={styles.notes}>
-          <Label kind="cardNote" numberOfLines={2}>
+          <Lettering kind="cardNote" numberOfLines={2}>
             {isLive && session.trackId
               ? `Now: ${titleOf(state, session.trackId)}`
               : describePlace(state, list)}
-          </Label>
-          {lastTime && <Label kind="note">{`Last time: ${lastTime.past ?? lastTime.label}`}</Label>}
+          </Lettering>
+          {lastTime && (
+            <Lettering kind="note">{`Last time: ${lastTime.past ?? lastTime.label}`}</Lettering>
+          )}
         </View>
         {control}
       </View>

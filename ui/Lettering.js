@@ -5,7 +5,7 @@ import { TYPE_SIZE } from "../constants/typeSizes";
 import { TYPE_WEIGHT } from "../constants/typeWeights";
 
 /** Text in one of the kinds below. */
-export default function Label({ kind = "body", centred, style, ...props }) {
+export default function Lettering({ kind = "body", centred, style, ...props }) {
   return (
     <Text
       role={kind === "heading" ? "heading" : undefined}

@@ -99,6 +99,7 @@ export const CORE = {
     "audio library",
     (row) => isText(row.uri) && isText(row.displayTitle) && isAmount(row.durationMs),
   ),
+  groups: rows("Group", "groups of tracks", (row) => isText(row.name)),
   schedules: rows("Schedule", "schedules", isSchedule),
   scheduleTracks: rows(
     "ScheduleTrack",

@@ -164,6 +164,13 @@ export function createStore(keyValue) {
     /** Resolves when everything so far was written, or was tried and failed. */
     settled: () => enqueue(flush),
 
+    /** For work that must not begin while one of these collections could not be read. */
+    refuseIfUnread(...names) {
+      const unread = names.find((name) => closedBy || chains.get(name).newestUnread);
+      if (!unread) return;
+      throw new Refusal(`Not saved: your ${collectionNamed(unread).label} could not be read.`);
+    },
+
     /** False while schedules may exist that the store cannot see. */
     seesAllSchedules: () =>
       !closedBy && NEEDED_TO_PLAY.every((name) => !chains.get(name).newestUnread),

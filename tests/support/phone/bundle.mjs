@@ -1,19 +1,14 @@
 // Bundles the app from index.js as Android resolves it. Each run of the bundle is a cold start.
+import { readdirSync } from "node:fs";
 import { compileFunction } from "node:vm";
 import { buildSync } from "esbuild";
 
+const STORAGE_FILES = readdirSync("storage").filter((name) => name.endsWith(".js"));
 const ENTRY = `
   import "./index";
   export { runtime } from "./runtime";
   export const loadEdits = () => ({
-    ...require("./storage/holidays"),
-    ...require("./storage/occurrenceEdits"),
-    ...require("./storage/profileEdits"),
-    ...require("./storage/queries"),
-    ...require("./storage/scheduleEdits"),
-    ...require("./storage/settingsEdits"),
-    ...require("./storage/trackEdits"),
-    ...require("./storage/trackImport"),
+    ${STORAGE_FILES.map((name) => `...require("./storage/${name}")`).join()}
   });
 `;
 const FAKED = ["react", "react-native", "react-native-*", "expo", "expo-*", "@react-native-*"];

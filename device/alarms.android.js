@@ -1,11 +1,19 @@
+import { Platform } from "react-native";
 import { PlaybackWake } from "./playbackWake";
 
-let promptUntil;
+const ANDROID_12 = 31;
+
+/** The prompt that is showing, as JSON. Undefined when that is not known. */
+let shownPrompt;
 
 export const alarms = {
-  setPlan({ wakes, windows }) {
+  /** Before Android 12, Doze lets one quiet wake through in nine minutes. */
+  areQuietWakesPunctual: () => Platform.Version >= ANDROID_12,
+
+  setPlan({ alarmClocks, quietWakes, windows }) {
     PlaybackWake.setPlan(
-      wakes,
+      alarmClocks,
+      quietWakes,
       windows.map(({ start }) => start),
       windows.map(({ end }) => end),
     );
@@ -15,15 +23,24 @@ export const alarms = {
   acknowledgeWake() {
     PlaybackWake.acknowledgeWake();
     // The receiver may have put up a prompt of its own.
-    promptUntil = undefined;
+    shownPrompt = undefined;
   },
 
-  /** Shows "Tap to play" until an instant (0 for no limit), or with null takes it away. */
-  setPrompt(until) {
-    if (until === promptUntil) return;
-    promptUntil = until;
-    if (until === null) PlaybackWake.hideTapToPlay();
-    else PlaybackWake.showTapToPlay(until);
+  /** Shows `{ title, body, until }`, where an `until` of 0 is no limit. Null takes it away. */
+  setPrompt(prompt) {
+    const wanted = JSON.stringify(prompt);
+    if (wanted === shownPrompt) return;
+    if (prompt === null) PlaybackWake.hidePrompt();
+    else PlaybackWake.showPrompt(prompt.title, prompt.body, prompt.until);
+    shownPrompt = wanted;
+  },
+
+  /** True once for each tap on a prompt. */
+  takePromptTap() {
+    const wasTapped = PlaybackWake.takePromptTap();
+    // The tap took the prompt away.
+    if (wasTapped) shownPrompt = undefined;
+    return wasTapped;
   },
 
   onSignal(listener) {

@@ -6,6 +6,8 @@ const MOST_PENDING = 60;
 const PREFIX = "window-";
 
 export const alarms = {
+  areQuietWakesPunctual: () => true,
+
   async setPlan({ windows }) {
     const api = notifications();
     const starts = windows.map(({ start }) => start).filter((start) => start > Date.now());
@@ -24,6 +26,7 @@ export const alarms = {
 
   acknowledgeWake() {},
   setPrompt() {},
+  takePromptTap: () => false,
 
   /** The tap brings the app to the front, which is signal enough. An open app needs no prompt. */
   onSignal() {

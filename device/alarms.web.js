@@ -1,3 +1,4 @@
+import { SIGNALS } from "../constants/signals";
 import { MINUTE_MS } from "../constants/time";
 
 const CLOCK_JUMP_MS = 500;
@@ -11,12 +12,15 @@ function clockSetting() {
 }
 
 export const alarms = {
-  setPlan({ wakes }) {
-    pendingWakes = wakes;
+  areQuietWakesPunctual: () => true,
+
+  setPlan({ alarmClocks, quietWakes }) {
+    pendingWakes = [...alarmClocks, ...quietWakes].sort((a, b) => a - b);
   },
 
   acknowledgeWake() {},
   setPrompt() {},
+  takePromptTap: () => false,
 
   /** Signals when a wake is due, and when the clock or zone changed or the computer slept. */
   onSignal(listener) {
@@ -27,7 +31,7 @@ export const alarms = {
       if (!jumped && !(pendingWakes[0] <= Date.now())) return;
       setting = clockSetting();
       pendingWakes = pendingWakes.filter((wake) => wake > Date.now());
-      listener("wake");
+      listener(SIGNALS.wake);
     };
   },
 };

@@ -23,6 +23,7 @@ export const service = {
     PlaybackWake.setTaskRunning(true);
   },
 
+  /** With a `stopLabel` of null, the notification has no buttons. */
   hold({ title, text, stopLabel }) {
     if (!service.isRunning()) {
       if (performance.now() - askedAt < ASK_AGAIN_MS) return;

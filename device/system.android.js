@@ -5,6 +5,7 @@ export const system = {
   name: "android",
   maker: () => Platform.constants.Manufacturer,
   allowsExactAlarms: () => PlaybackWake.canScheduleExactAlarms(),
+  mayHibernate: () => PlaybackWake.mayHibernate(),
   openAlarmSettings: () => PlaybackWake.openAlarmSettings(),
   openBatterySettings: () => PlaybackWake.openBatterySettings(),
   openAppSettings: () => Linking.openSettings(),

@@ -43,6 +43,16 @@ const RECEIVERS = [
   ),
 ];
 
+// Invisible, and in a task of its own, so that it leaves nothing behind in Recents.
+const ACTIVITIES = [
+  component("app.audioscheduler.wake.PromptActivity", {
+    "android:theme": "@android:style/Theme.Translucent.NoTitleBar",
+    "android:excludeFromRecents": "true",
+    "android:noHistory": "true",
+    "android:taskAffinity": "",
+  }),
+];
+
 const SERVICES = [
   component("com.asterinet.react.bgactions.RNBackgroundActionsTask", {
     "android:foregroundServiceType": "mediaPlayback",
@@ -57,6 +67,7 @@ function replaceByName(existing = [], added) {
 function withComponents(config) {
   return withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.activity = replaceByName(application.activity, ACTIVITIES);
     application.receiver = replaceByName(application.receiver, RECEIVERS);
     application.service = replaceByName(application.service, SERVICES);
     return mod;

@@ -1,5 +1,6 @@
 // No compiler sees both sides of these names, so a rename on one side has to fail here.
 import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { SIGNALS } from "../../constants/signals";
 import { createWakeSystem, NATIVE_CONSTANTS } from "../support/phone/wakeModule.mjs";
 
 const KOTLIN_ROOT = "modules/playback-wake/android/src/main/java";
@@ -41,8 +42,7 @@ test("the module, its event and its signals have the same names on both sides", 
   const [, event, field] = deviceFiles.match(/PlaybackWake\.addListener\("(\w+)", \(\{ (\w+) \}\)/);
   expect(kotlin).toContain(`Events("${event}")`);
   expect(kotlin).toContain(`sendEvent("${event}", mapOf("${field}" to`);
-  const handlers = read("playback/engine.js").match(/const onSignal = \{([^]*?)\n {2}\};/)[1];
-  expect(captures(kotlin, /signal\("(\w+)"\)/g)).toEqual(captures(handlers, /^ {4}(\w+):/gm));
+  expect(captures(kotlin, /signal\("(\w+)"\)/g)).toEqual(Object.values(SIGNALS).sort());
 });
 
 test("the task has one name, and the fake has the module's numbers", () => {
@@ -74,7 +74,7 @@ test("the service is started with the class, extras and notification that the li
 test("every class that the plugin or the module's config names exists", () => {
   const config = plugin + read("modules/playback-wake/expo-module.config.json");
   const classNames = captures(config, /"(app\.audioscheduler\.wake\.\w+)"/g);
-  expect(classNames).toHaveLength(3);
+  expect(classNames).toHaveLength(4);
   for (const name of classNames) {
     expect(read(pathOf(KOTLIN_ROOT, name, "kt"))).toContain(`class ${name.split(".").at(-1)} `);
   }

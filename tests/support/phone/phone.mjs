@@ -22,6 +22,12 @@ const SETTINGS = {
   mediaVolume: 0.5,
   allowsExactAlarms: true,
   allowsNotifications: true,
+  /** "Pause app activity if unused", which lets Android hibernate the app. */
+  pausesUnusedApp: false,
+  /** An internet call, or an app that left the mode on after one. */
+  communicationMode: false,
+  /** React Native drops the task of a service that starts while it is itself starting. */
+  tasksToLose: 0,
   /** How long the speaker buffers after a load, a skip or a seek. */
   loadingMs: 0,
   /** Android 15 refuses focus to an app that is not on screen. */
@@ -59,6 +65,7 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
     isOn: true,
     inCall: false,
     refusesServiceUntil: -Infinity,
+    promptTapIsPending: false,
     sabotage: {},
 
     // What a test can observe.
@@ -67,11 +74,16 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
     misuses: [],
     openedSettings: [],
     sessionNotice: null,
-    promptShown: false,
+    prompt: null,
+    get promptShown() {
+      return phone.prompt !== null;
+    },
+    alarmClocksRung: [],
+    nextAlarmShown: () => phone.wakeSystem.nextAlarmShown(),
     serviceStarts: 0,
     playlistsBuilt: 0,
     holidayFileReads: 0,
-    serviceIsRunning: () => phone.process?.activeTasks > 0,
+    serviceIsRunning: () => phone.process?.activeTasks > 0 || phone.process?.lostTasks > 0,
     lockScreen: () => [...(phone.process?.audio.playlists ?? [])].find((one) => one.lockScreen),
 
     postNotice({ title, body }) {
@@ -90,7 +102,7 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
       do {
         await promisesSettled();
         const { process } = phone;
-        const idle = process && !process.onScreen && process.activeTasks === 0;
+        const idle = process && !process.onScreen && !phone.serviceIsRunning();
         if (idle && !phone.keepsIdleProcess && !timeline.hasDueNow()) phone.kill();
         events = timeline.now === lastInstant ? events + 1 : 0;
         lastInstant = timeline.now;
@@ -114,6 +126,15 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
       await phone.settle();
     },
 
+    /** Taps the prompt, which opens the app. An app that is on screen leaves it for a moment. */
+    async tapPrompt() {
+      if (!phone.prompt || !phone.allowsNotifications) throw new Error("No prompt is showing");
+      phone.wakeSystem.hidePrompt();
+      phone.process?.setOnScreen(false);
+      phone.promptTapIsPending = true;
+      return phone.openApp();
+    },
+
     /** Opens the app, does something in it, and leaves. */
     async use(action) {
       const app = await phone.openApp();
@@ -126,12 +147,13 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
 
     kill() {
       phone.process?.end();
-      [phone.process, phone.sessionNotice] = [null, null];
+      [phone.process, phone.sessionNotice, phone.promptTapIsPending] = [null, null, false];
     },
 
     powerOff() {
       phone.kill();
       phone.wakeSystem.loseAlarms();
+      phone.wakeSystem.hidePrompt();
       phone.files.reboot();
       [phone.isOn, phone.inCall] = [false, false];
     },
@@ -178,10 +200,9 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
       phone.wakeSystem.signal("unplugged");
     },
 
+    /** Unpatched, expo-audio would pause here. tests/native/audioPatch.test.js holds the patch. */
     swipeFromRecents() {
       phone.process?.setOnScreen(false);
-      phone.process?.audio.pauseFromOutside();
-      phone.process?.post(300, () => phone.wakeSystem.signal("taskRemoved"));
     },
   };
 

@@ -14,6 +14,8 @@ export function createProcess(phone, { onScreen }) {
     onScreen,
     tasks: new Map(),
     activeTasks: 0,
+    /** Tasks that the service waits for, and JavaScript never got. */
+    lostTasks: 0,
     appStateListeners: new Set(),
 
     checkAlive() {
@@ -26,15 +28,25 @@ export function createProcess(phone, { onScreen }) {
 
     /** A rejected task never finishes, and so never lets the service stop. */
     runTask(name) {
-      process.activeTasks += 1;
       phone.serviceStarts += 1;
+      if (phone.tasksToLose > 0) {
+        phone.tasksToLose -= 1;
+        process.lostTasks += 1;
+        return;
+      }
+      process.activeTasks += 1;
       resumeTimers();
       process.tasks
         .get(name)()({})
         .then(() => {
           process.activeTasks -= 1;
-          if (process.activeTasks === 0) phone.sessionNotice = null;
+          if (!phone.serviceIsRunning()) phone.sessionNotice = null;
         });
+    },
+
+    stopService() {
+      if (process.activeTasks > 0) phone.misuses.push("the service was stopped under its task");
+      [process.lostTasks, phone.sessionNotice] = [0, null];
     },
 
     setOnScreen(isOnScreen) {

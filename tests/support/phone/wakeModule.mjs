@@ -1,5 +1,6 @@
-// The Kotlin module in modules/playback-wake, with the parts of Android that it leans on.
+// The Kotlin module in modules/playback-wake.
 // tests/native/sharedNames.test.js holds its names and numbers to the Kotlin source.
+import { createAlarmManager } from "./alarmManager.mjs";
 
 export const NATIVE_CONSTANTS = {
   TASK_NAME: "ScheduledPlayback",
@@ -7,38 +8,49 @@ export const NATIVE_CONSTANTS = {
   MAX_ATTEMPTS: 6,
   BOOT_DELAY_MS: 60_000,
   CHANGE_DELAY_MS: 1_000,
+  UNUSED_LIMIT_MS: 30_000,
 };
-const { TASK_NAME, RETRY_DELAY_MS, MAX_ATTEMPTS, BOOT_DELAY_MS, CHANGE_DELAY_MS } =
+const { TASK_NAME, RETRY_DELAY_MS, MAX_ATTEMPTS, BOOT_DELAY_MS, CHANGE_DELAY_MS, UNUSED_LIMIT_MS } =
   NATIVE_CONSTANTS;
-const INEXACT_LATENESS_MS = 4 * 60_000;
+
+// Each kind of wake has an alarm and a retry of its own, under these names.
+const ALARM_CLOCK = { wake: "wake", retry: "retry" };
+const QUIET = { wake: "quietWake", retry: "quietRetry" };
+const KINDS = [ALARM_CLOCK, QUIET];
+
+const AUDIO_MODE = { normal: 0, inCall: 2, inCommunication: 3 };
 
 export function createWakeSystem(phone) {
   const { timeline } = phone;
-  const armed = new Map();
-  let plan = { active: false, wakes: [], windows: [] };
+  const { arm, cancel, ...alarmManager } = createAlarmManager(phone);
+  const wakes = new Map(KINDS.map((kind) => [kind, []]));
+  let plan = { active: false, windows: [] };
+  let promptTimeout = null;
 
-  function cancel(name) {
-    timeline.cancel(armed.get(name)?.entry);
-    armed.delete(name);
+  function hidePrompt() {
+    timeline.cancel(promptTimeout);
+    phone.prompt = null;
   }
 
-  function arm(name, instant, action) {
-    cancel(name);
-    const delay = instant - phone.clockTime() + (phone.allowsExactAlarms ? 0 : INEXACT_LATENESS_MS);
-    const entry = timeline.after(delay, () => {
-      armed.delete(name);
-      action();
-    });
-    armed.set(name, { instant, action, entry });
-  }
-
-  function showPrompt() {
-    if (!phone.promptShown) phone.postNotice({ title: "Tap to play", body: "" });
-    phone.promptShown = true;
+  function showPrompt(title, body, until) {
+    if (phone.prompt?.title !== title || phone.prompt.body !== body) {
+      phone.postNotice({ title, body });
+    }
+    hidePrompt();
+    phone.prompt = { title, body };
+    const leftMs = until - phone.clockTime();
+    if (leftMs > 0) promptTimeout = timeline.after(leftMs, hidePrompt);
   }
 
   function signal(name) {
     phone.process?.post(0, () => phone.process.onSignal?.({ signal: name }));
+  }
+
+  function stopServiceIfLeftUnused(process) {
+    timeline.cancel(process.unusedCheck);
+    process.unusedCheck = process.post(UNUSED_LIMIT_MS, () => {
+      if (!process.taskRunning) process.stopService();
+    });
   }
 
   function startService() {
@@ -47,76 +59,94 @@ export function createWakeSystem(phone) {
       if (timeline.now < phone.refusesServiceUntil && !phone.process?.onScreen) return;
       phone.sessionNotice = null;
       phone.startProcess().runTask(TASK_NAME);
+      stopServiceIfLeftUnused(phone.process);
     });
   }
 
-  function wakeJavaScript(attempt) {
+  function armAs(kind, name, instant, ring) {
+    arm(name, { instant, isAlarmClock: kind === ALARM_CLOCK && phone.allowsExactAlarms, ring });
+  }
+
+  function wakeJavaScript(kind, attempt) {
     const now = phone.clockTime();
     const taskRunning = phone.process?.taskRunning;
     if (!(taskRunning || phone.allowsExactAlarms) || attempt >= MAX_ATTEMPTS) {
-      if (plan.windows.some(([start, end]) => start <= now && now < end)) showPrompt();
+      const open = plan.windows.findLast(([start, end]) => start <= now && now < end);
+      if (open) showPrompt("Tap to play", "", open[1]);
       return;
     }
-    arm("retry", now + RETRY_DELAY_MS, () => wakeJavaScript(attempt + 1));
+    armAs(kind, kind.retry, now + RETRY_DELAY_MS, () => wakeJavaScript(kind, attempt + 1));
     if (taskRunning) signal("wake");
     else startService();
   }
 
-  function armEarliest() {
-    if (plan.wakes.length === 0) return cancel("wake");
-    arm("wake", Math.min(...plan.wakes), () => {
-      advance([]);
-      wakeJavaScript(0);
+  function keep(kind, instants) {
+    wakes.set(kind, instants);
+    if (instants.length === 0) return cancel(kind.wake);
+    armAs(kind, kind.wake, Math.min(...instants), () => {
+      advance(kind);
+      wakeJavaScript(kind, 0);
     });
   }
 
-  function advance(extraWakes) {
-    plan.wakes = [...plan.wakes.filter((wake) => wake > phone.clockTime()), ...extraWakes];
-    armEarliest();
+  function advance(kind, ...extraWakes) {
+    keep(kind, [...wakes.get(kind).filter((wake) => wake > phone.clockTime()), ...extraWakes]);
   }
 
   return {
+    ...alarmManager,
     signal,
-    armedAlarms: () => Object.fromEntries([...armed].map(([name, { instant }]) => [name, instant])),
-    plannedWakes: () => plan.wakes,
-    loseAlarms: () => [...armed.keys()].forEach(cancel),
-
-    /** Alarms are set by the phone's clock, so they move with it. */
-    followClock() {
-      for (const [name, { instant, action }] of [...armed]) arm(name, instant, action);
-    },
+    hidePrompt,
+    plannedWakes: () => [...wakes.values()].flat().sort((a, b) => a - b),
 
     broadcast(action) {
       if (phone.process?.taskRunning) signal("wake");
       if (!plan.active) return;
-      advance([
-        phone.clockTime() + (action === "BOOT_COMPLETED" ? BOOT_DELAY_MS : CHANGE_DELAY_MS),
-      ]);
+      const delayMs = action === "BOOT_COMPLETED" ? BOOT_DELAY_MS : CHANGE_DELAY_MS;
+      advance(ALARM_CLOCK);
+      advance(QUIET, phone.clockTime() + delayMs);
     },
 
     moduleFor: (process) => ({
       addListener(event, listener) {
         if (event === "onSignal") process.onSignal = listener;
       },
-      setPlan(wakes, starts, ends) {
-        plan = { active: wakes.length > 0, wakes, windows: starts.map((at, i) => [at, ends[i]]) };
-        armEarliest();
+      setPlan(alarmClocks, quietWakes, starts, ends) {
+        plan = {
+          active: alarmClocks.length + quietWakes.length > 0,
+          windows: starts.map((start, index) => [start, ends[index]]),
+        };
+        keep(ALARM_CLOCK, alarmClocks);
+        keep(QUIET, quietWakes);
       },
-      acknowledgeWake: () => cancel("retry"),
+      acknowledgeWake: () => KINDS.forEach(({ retry }) => cancel(retry)),
       canScheduleExactAlarms: () => phone.allowsExactAlarms,
       startService,
       setTaskRunning(running) {
         process.taskRunning = running;
+        if (!running) stopServiceIfLeftUnused(process);
       },
       showSessionNotice(title, text, stopLabel) {
-        phone.sessionNotice = { title, text, buttons: ["Restart", stopLabel] };
+        phone.sessionNotice = {
+          title,
+          text,
+          buttons: stopLabel === null ? [] : ["Restart", stopLabel],
+        };
       },
-      showTapToPlay: showPrompt,
-      hideTapToPlay() {
-        phone.promptShown = false;
+      showPrompt,
+      hidePrompt,
+      takePromptTap() {
+        const wasTapped = phone.promptTapIsPending;
+        phone.promptTapIsPending = false;
+        return wasTapped;
       },
       utcOffsetMinutes: (instant) => phone.offsetAt(instant),
+      audioMode() {
+        if (phone.inCall) return AUDIO_MODE.inCall;
+        return phone.communicationMode ? AUDIO_MODE.inCommunication : AUDIO_MODE.normal;
+      },
       isInCall: () => phone.inCall,
+      mayHibernate: () => phone.androidVersion >= 31 && phone.pausesUnusedApp,
       countGrants: () => phone.files.grants.size,
       takeGrant: (uri) => phone.offersGrants && Boolean(phone.files.grants.add(uri)),
       releaseGrant: (uri) => phone.files.grants.delete(uri),

@@ -75,9 +75,7 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
     openedSettings: [],
     sessionNotice: null,
     prompt: null,
-    get promptShown() {
-      return phone.prompt !== null;
-    },
+    promptShown: false,
     alarmClocksRung: [],
     nextAlarmShown: () => phone.wakeSystem.nextAlarmShown(),
     serviceStarts: 0,

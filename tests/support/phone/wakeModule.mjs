@@ -29,7 +29,7 @@ export function createWakeSystem(phone) {
 
   function hidePrompt() {
     timeline.cancel(promptTimeout);
-    phone.prompt = null;
+    [phone.prompt, phone.promptShown] = [null, false];
   }
 
   function showPrompt(title, body, until) {
@@ -37,7 +37,7 @@ export function createWakeSystem(phone) {
       phone.postNotice({ title, body });
     }
     hidePrompt();
-    phone.prompt = { title, body };
+    [phone.prompt, phone.promptShown] = [{ title, body }, true];
     const leftMs = until - phone.clockTime();
     if (leftMs > 0) promptTimeout = timeline.after(leftMs, hidePrompt);
   }

@@ -17,7 +17,11 @@ const KINDS = {
 export default function ActionButton({ kind = "second", icon, children, style, ...props }) {
   const { ground, ink } = KINDS[kind];
   return (
-    <Tappable style={[styles.button, { backgroundColor: ground }, style]} {...props}>
+    <Tappable
+      purpose={children}
+      style={[styles.button, { backgroundColor: ground }, style]}
+      {...props}
+    >
       {icon && <Glyph name={icon} size={20} color={ink} />}
       <Lettering kind="title" centred style={[styles.label, { color: ink }]}>
         {children}

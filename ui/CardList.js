@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { GAP } from "../constants/spacing";
 import Stack from "./Stack";
+import { RowKeyContext } from "./useTapGuard";
 
 const KEEP_NO_POSITION = { disabled: true };
 
@@ -18,7 +19,11 @@ export default function CardList({
     <FlashList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <RowKeyContext value={keyOf(item, index)}>
+          <View style={styles.row}>{renderRow(item, index)}</View>
+        </RowKeyContext>
+      )}
       ListHeaderComponent={header && <Stack style={styles.header}>{header}</Stack>}
       ListEmptyComponent={empty}
       ListFooterComponent={footer && <Stack>{footer}</Stack>}

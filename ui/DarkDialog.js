@@ -4,14 +4,16 @@ import { CORNER } from "../constants/corners";
 import { GAP } from "../constants/spacing";
 import ButtonRow from "./ButtonRow";
 import Lettering from "./Lettering";
+import { useTapGuard } from "./useTapGuard";
 
 /** Shown while mounted. With `hasInput` it sits at the top, clear of the keyboard, until answered. */
 export default function DarkDialog({ title, hasInput, onDismiss, buttons, children }) {
+  const guarded = useTapGuard();
   return (
     <Portal>
       <Dialog
         visible
-        onDismiss={onDismiss}
+        onDismiss={guarded(onDismiss)}
         dismissable={!hasInput}
         dismissableBackButton
         style={[styles.dialog, hasInput && styles.atTop]}

@@ -1,11 +1,14 @@
 import { Pressable, StyleSheet } from "react-native";
 import { TOUCH_SIZE } from "../constants/spacing";
+import { useTapGuard } from "./useTapGuard";
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export default function Tappable({ style, role = "button", ...props }) {
+/** Anything that can be tapped: large enough for a thumb, dimmed while pressed, safe to double-tap. */
+export default function Tappable({ style, role = "button", purpose, onPress, ...props }) {
+  const guarded = useTapGuard(purpose);
   return (
     <Pressable
       role={role}
+      onPress={guarded(onPress)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
       {...props}
     />

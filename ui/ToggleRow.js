@@ -2,14 +2,16 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { GAP, TOUCH_SIZE } from "../constants/spacing";
 import Lettering from "./Lettering";
 import Toggle from "./Toggle";
+import { useTapGuard } from "./useTapGuard";
 
 export default function ToggleRow({ label, note, value, onChange }) {
+  const guarded = useTapGuard();
   return (
     <View style={styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => onChange(!value)}
+        onPress={guarded(() => onChange(!value))}
         style={styles.words}
       >
         <Lettering kind="title">{label}</Lettering>

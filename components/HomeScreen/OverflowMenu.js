@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Menu } from "react-native-paper";
 import GlyphButton from "../../ui/GlyphButton";
+import { useTapGuard } from "../../ui/useTapGuard";
 
 const ITEMS = [
   { route: "Profiles", title: "Nicknames", icon: "people-outline" },
@@ -13,6 +14,7 @@ const ITEMS = [
 export default function OverflowMenu() {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const guarded = useTapGuard();
 
   function go(route) {
     setIsOpen(false);
@@ -25,10 +27,20 @@ export default function OverflowMenu() {
   // A closed Menu takes the browser's focus when it mounts.
   if (!isOpen) return button;
   return (
-    <Menu visible anchor={button} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
+    <Menu
+      visible
+      anchor={button}
+      anchorPosition="bottom"
+      onDismiss={guarded(() => setIsOpen(false))}
+    >
       <View role="menu">
         {ITEMS.map(({ route, title, icon }) => (
-          <Menu.Item key={route} title={title} leadingIcon={icon} onPress={() => go(route)} />
+          <Menu.Item
+            key={route}
+            title={title}
+            leadingIcon={icon}
+            onPress={guarded(() => go(route))}
+          />
         ))}
       </View>
     </Menu>

@@ -7,6 +7,7 @@ export function installProbe(startsAt) {
   const realUptime = performance.now.bind(performance);
   const elements = new Set();
   let skippedMs = 0;
+  let hesitatedMs = 0;
   sessionStorage.clockError ??= startsAt - RealDate.now();
   let clockError = Number(sessionStorage.clockError);
 
@@ -25,11 +26,21 @@ export function installProbe(startsAt) {
   };
   performance.now = () => realUptime() + skippedMs;
 
+  const realStamp = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp").get;
+  Object.defineProperty(Event.prototype, "timeStamp", {
+    get() {
+      return realStamp.call(this) + hesitatedMs;
+    },
+  });
+
   const sounding = () => [...elements].find((audio) => !audio.paused && audio.readyState >= 3);
   const probe = {
     /** Each start of sound: the lock screen's title just after it, and the offset in seconds. */
     starts: [],
     setClock: (instant) => moveClock(instant - now()),
+
+    /** Dates later input a second on, so that it makes no double tap with what came before. */
+    hesitate: () => (hesitatedMs += 1000),
 
     /** Makes one request of the app's "collections" or "files" table in IndexedDB. */
     inTable(table, request) {

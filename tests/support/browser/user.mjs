@@ -24,10 +24,25 @@ export async function openApp(browser, url, { at = seoul(0, "06:00"), ...options
   return user;
 }
 
+/** The screen has time to change between the taps, which are dated 150 ms apart on any machine. */
+async function tapTwice(page, spot) {
+  const devTools = await page.context().newCDPSession(page);
+  const firstAt = Date.now();
+  for (const at of [firstAt, firstAt + 150]) {
+    for (const type of ["mousePressed", "mouseReleased"]) {
+      const press = { ...spot, type, button: "left", clickCount: 1, timestamp: at / 1000 };
+      await devTools.send("Input.dispatchMouseEvent", press);
+    }
+    await page.waitForTimeout(400);
+  }
+  await devTools.detach();
+}
+
 function actionsOn(page) {
   // Screens under the top one stay in the page, hidden.
   const shown = (locator) => locator.filter({ visible: true });
   const role = (kind, name) => shown(page.getByRole(kind, { name, exact: true }));
+  const hesitate = () => page.evaluate(() => window.probe.hesitate());
 
   const user = {
     page,
@@ -37,9 +52,25 @@ function actionsOn(page) {
     text: (text) => shown(page.getByText(text)),
     part: (testId) => shown(page.getByTestId(testId)),
     see: (text) => user.text(text).first().waitFor(),
-    tap: (name, kind = "button") => role(kind, name).last().click(),
     type: (label, value) => shown(page.getByLabel(label, { exact: true })).fill(value),
     close: () => page.context().close(),
+
+    /** A tap of its own, however soon it follows another. */
+    async tap(name, kind = "button") {
+      await hesitate();
+      await role(kind, name).last().click();
+      await hesitate();
+    },
+
+    /** Taps a control, and then the same spot, whatever is there by then. */
+    async doubleTap(name, kind = "button") {
+      const control = role(kind, name).last();
+      await hesitate();
+      await control.hover();
+      const { x, y, width, height } = await control.boundingBox();
+      await tapTwice(page, { x: x + width / 2, y: y + height / 2 });
+      await hesitate();
+    },
 
     setClock: (instant) => page.evaluate((to) => window.probe.setClock(to), instant),
     skipAhead: (seconds) => page.evaluate((ms) => window.probe.skipAhead(ms), seconds * 1000),

@@ -1,4 +1,5 @@
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet } from "react-native";
+import { TextInput } from "react-native-paper";
 import { CORNER } from "../constants/corners";
 import { PALETTE } from "../constants/palette";
 import { GAP, TOUCH_SIZE } from "../constants/spacing";
@@ -17,11 +18,16 @@ export default function TextField({ label, problem, onLayout, ...props }) {
   return (
     <Field label={label} problem={problem} onLayout={onLayout}>
       <TextInput
+        mode="outlined"
+        dense
         aria-label={label}
+        error={Boolean(problem)}
         autoCorrect={false}
         placeholderTextColor={PALETTE.cardSoftText}
-        cursorColor={PALETTE.accent}
+        activeOutlineColor={PALETTE.accent}
         style={styles.input}
+        outlineStyle={styles.outline}
+        contentStyle={styles.text}
         {...props}
       />
     </Field>
@@ -29,10 +35,8 @@ export default function TextField({ label, problem, onLayout, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  input: {
-    ...INPUT_LOOK,
-    paddingHorizontal: GAP.gutter,
-    color: PALETTE.text,
-    fontSize: TYPE_SIZE.title,
-  },
+  input: { backgroundColor: INPUT_LOOK.backgroundColor, fontSize: TYPE_SIZE.title },
+  outline: { borderRadius: INPUT_LOOK.borderRadius },
+  // Paper fixes the height, which would cut off large text.
+  text: { height: "auto", minHeight: INPUT_LOOK.minHeight, paddingHorizontal: GAP.gutter },
 });

@@ -8,7 +8,7 @@ import ColourSwatches from "./ColourSwatches";
 
 export default function ProfileDialog({ profile, onClose }) {
   const [draft, setDraft] = useState(profile);
-  const { submit, refusal } = useSubmit();
+  const { submit, refusal } = useSubmit(draft.nickname);
 
   async function save() {
     if (await submit((app) => saveProfile(app, draft))) onClose();

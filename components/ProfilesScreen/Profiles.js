@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { PROFILE_COLOURS } from "../../constants/palette";
 import { useEdit } from "../../hooks/shared/useEdit";
 import { useListening } from "../../hooks/shared/useListening";
 import { useStored } from "../../hooks/shared/useStored";
@@ -16,6 +15,7 @@ import GlyphButton from "../../ui/GlyphButton";
 import Page from "../../ui/Page";
 import RowCard from "../../ui/RowCard";
 import { formatCount } from "../../utils/format";
+import { leastUsedColour } from "./leastUsedColour";
 import ProfileDialog from "./ProfileDialog";
 
 export default function Profiles({ startsAdding }) {
@@ -23,10 +23,7 @@ export default function Profiles({ startsAdding }) {
   const edit = useEdit();
   const [state, listening, today] = [useStored(), useListening(), useToday()];
   const profiles = activeProfiles(state.profiles);
-  const blank = {
-    nickname: "",
-    colorHex: PROFILE_COLOURS[profiles.length % PROFILE_COLOURS.length].hex,
-  };
+  const blank = { nickname: "", colorHex: leastUsedColour(profiles) };
   const [editing, setEditing] = useState(startsAdding ? blank : null);
   const [deleting, setDeleting] = useState(null);
 

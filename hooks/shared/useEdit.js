@@ -26,14 +26,18 @@ export function useEdit() {
   };
 }
 
-/** For a form, which shows a refusal itself, beside the field that it concerns. */
-export function useSubmit() {
+/**
+ * For a form, which shows a refusal itself, beside the field that it concerns. The refusal goes
+ * once `input`, the state that the form submits, is no longer what was refused.
+ */
+export function useSubmit(input) {
   const app = useApp();
-  const [refusal, setRefusal] = useState(null);
+  const [refused, setRefused] = useState(null);
+  const refusal = refused && refused.input === input ? refused.refusal : null;
   const busy = useRef(false);
   return {
     refusal,
-    clearRefusal: () => setRefusal(null),
+    clearRefusal: () => setRefused(null),
     /** With no `field`, the refusal that concerns none. */
     problemWith: (field) => (refusal && refusal.field === field ? refusal.message : undefined),
 
@@ -43,7 +47,7 @@ export function useSubmit() {
       busy.current = true;
       const result = await refusalOf(app, edit);
       busy.current = false;
-      setRefusal(result);
+      setRefused(result && { refusal: result, input });
       return !result;
     },
   };

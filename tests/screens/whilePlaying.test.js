@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { settingsOf } from "../../storage/queries";
 import * as RowCardModule from "../../ui/RowCard";
 import { familyWith } from "../support/family.mjs";
@@ -8,7 +9,14 @@ import { showApp } from "../support/screens/onScreen";
 /** The test version of AdSlot. */
 function recordingAdSlot(consent) {
   const shown = [];
-  return { shown, hasConsent: () => consent, show: (placement) => void shown.push(placement) };
+  return {
+    shown,
+    hasConsent: () => consent,
+    show(placement) {
+      shown.push(placement);
+      return <View testID="ad" />;
+    },
+  };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -31,7 +39,9 @@ test.each([true, false])(
     const adSlot = recordingAdSlot(consent);
     const user = await showApp(await familyWith(), { adSlot });
     await user.waitUntil("07:00:05");
+    expect(screen.queryAllByTestId("ad")).toHaveLength(consent ? 1 : 0);
     await user.tap(/^Open the player/);
+    expect(screen.queryAllByTestId("ad")).toHaveLength(0);
     expect(new Set(adSlot.shown)).toEqual(new Set(consent ? ["home"] : []));
     await user.leave();
     await (await showApp(await familyWith(), { adSlot })).tap("Stats");

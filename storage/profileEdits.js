@@ -16,9 +16,12 @@ export async function saveProfile({ store, device }, draft) {
       others.map((profile) => profile.nickname),
     );
     if (problem) throw new Refusal(problem, "nickname");
-    const createdAt = byId(profiles).get(id)?.createdAt ?? toIso(device.clock.now());
-    const profile = { id, nickname, colorHex: draft.colorHex, createdAt, deletedAt: null };
-    return { profiles: upsertRow(profiles, profile) };
+    const row = byId(profiles).get(id) ?? {
+      id,
+      createdAt: toIso(device.clock.now()),
+      deletedAt: null,
+    };
+    return { profiles: upsertRow(profiles, { ...row, nickname, colorHex: draft.colorHex }) };
   });
   return id;
 }

@@ -9,7 +9,7 @@ import Glyph from "./Glyph";
 import Tappable from "./Tappable";
 
 /** Paper's chip inside our own target: alone it is under 48 dp, and tells a browser nothing of its state. */
-export default function RadioChip({ label, colour, chosen, onPress }) {
+export default function RadioChip({ label, colour, chosen, ...props }) {
   const mark = (
     <View style={[styles.mark, { backgroundColor: colour }]}>
       {chosen && <Glyph name="checkmark" size={16} color={PALETTE.ink} />}
@@ -20,8 +20,8 @@ export default function RadioChip({ label, colour, chosen, onPress }) {
       role="radio"
       aria-label={label}
       aria-checked={chosen}
-      onPress={onPress}
       style={styles.target}
+      {...props}
     >
       <Chip
         aria-hidden

@@ -2,36 +2,37 @@ import { useState } from "react";
 import { useListening } from "../../hooks/shared/useListening";
 import { useNicknameFilter } from "../../hooks/shared/useNicknameFilter";
 import { useStored } from "../../hooks/shared/useStored";
-import { useToday } from "../../hooks/shared/useToday";
-import { summarise } from "../../rules/listening";
 import { activeProfiles } from "../../storage/queries";
-import EmptyState from "../../ui/EmptyState";
 import Page from "../../ui/Page";
+import { byId } from "../../utils/rows";
 import AdSpace from "../shared/AdSpace";
 import NicknameChips from "../shared/NicknameChips";
 import StorageNotices from "../shared/StorageNotices";
-import Totals from "./Totals";
+import NoListening from "./NoListening";
+import ProfileStats from "./ProfileStats";
 
 export default function Stats() {
-  const [state, listening, today] = [useStored(), useListening(), useToday()];
+  const [state, listening] = [useStored(), useListening()];
+  const [chosenId, setChosenId] = useState(useNicknameFilter().profileId);
+  const msByDateOf = ({ id }) => listening?.get(id) ?? {};
+  const hasListened = (profile) =>
+    profile.hasListened || Object.values(msByDateOf(profile)).some((ms) => ms > 0);
   const profiles = [
     ...activeProfiles(state.profiles),
-    ...state.profiles.filter((row) => row.deletedAt),
+    ...state.profiles.filter((profile) => profile.deletedAt && hasListened(profile)),
   ];
-  const [profileId, setProfileId] = useState(useNicknameFilter().profileId ?? profiles[0]?.id);
-  const summary = summarise(listening?.get(profileId) ?? {}, today);
-  const hasListened = [...summary.week.days, ...summary.month.days].some((day) => day.heard);
+  const chosen = byId(profiles).get(chosenId) ?? profiles[0];
 
   return (
     <Page scrolls>
       <StorageNotices />
-      <NicknameChips scrolls profiles={profiles} value={profileId} onChange={setProfileId} />
-      {hasListened && <Totals summary={summary} />}
-      {listening && !hasListened && (
-        <EmptyState
-          icon="bar-chart-outline"
-          title="No listening recorded yet"
-          message="Minutes from this month and the last 7 days show here."
+      <NicknameChips scrolls profiles={profiles} value={chosen?.id} onChange={setChosenId} />
+      {listening && !chosen && <NoListening />}
+      {listening && chosen && (
+        <ProfileStats
+          profile={chosen}
+          msByDate={msByDateOf(chosen)}
+          hasListened={hasListened(chosen)}
         />
       )}
       <AdSpace placement="stats" />

@@ -1,32 +1,49 @@
 import { useEffect } from "react";
-import { MINUTE_MS } from "../../constants/time";
 import { useApp } from "../../context/AppContext";
-import { totalsByProfile } from "../../rules/listening";
+import { summarise, totalsByProfile } from "../../rules/listening";
 import { recentHistoryNames } from "../../storage/queries";
+import { perCollection } from "../../utils/rows";
 import { useEmitted } from "./useEmitted";
 import { useStored } from "./useStored";
 import { useToday } from "./useToday";
 
+/** A month's sessions as one row for each nickname. */
+const condensed = perCollection((sessions) =>
+  Array.from(totalsByProfile(sessions), ([profileId, listenedByDate]) => ({
+    profileId,
+    listenedByDate,
+  })),
+);
+
+function openSessions({ live }) {
+  return live ? [live.session] : [];
+}
+
+function recentTotals(state, today) {
+  const months = recentHistoryNames(today).map((name) => state[name]);
+  if (!months.every(Boolean)) return null;
+  return totalsByProfile([...months.flatMap(condensed), ...openSessions(state)]);
+}
+
+/** Changes just when a running session moves one of its nickname's figures. */
+function runningFigures(state, today) {
+  const totals = recentTotals(state, today);
+  if (!totals) return null;
+  return JSON.stringify(
+    openSessions(state).map(({ profileId }) => summarise(totals.get(profileId), today)),
+  );
+}
+
 /** Recent listening by nickname and date, the running session included. Null while it is read. */
 export function useListening() {
   const { store } = useApp();
-  const state = useStored();
   const today = useToday();
-  const names = recentHistoryNames(today);
-  // The totals are in minutes, so the running session redraws them no more often than that.
-  useEmitted(store.events, () => {
-    const session = store.get().live?.session;
-    return session && `${session.state} ${Math.round(session.listenedMs / MINUTE_MS)}`;
-  });
+  useStored();
+  useEmitted(store.events, () => runningFigures(store.get(), today));
 
   useEffect(() => {
     recentHistoryNames(today).forEach(store.load);
   }, [store, today]);
 
-  if (!names.every((name) => name in state)) return null;
-  const { live } = store.get();
-  return totalsByProfile([
-    ...names.flatMap((name) => state[name]),
-    ...(live ? [live.session] : []),
-  ]);
+  return recentTotals(store.get(), today);
 }

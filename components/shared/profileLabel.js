@@ -1,0 +1,3 @@
+export function profileLabel({ nickname, deletedAt }) {
+  return deletedAt ? `${nickname} (deleted)` : nickname;
+}

@@ -16,6 +16,8 @@ export function createProcess(phone, { onScreen }) {
     activeTasks: 0,
     /** Tasks that the service waits for, and JavaScript never got. */
     lostTasks: 0,
+    /** Timers are driven by screen frames, which a phone may hold back while its screen is off. */
+    timersStall: false,
     appStateListeners: new Set(),
 
     checkAlive() {
@@ -66,7 +68,7 @@ export function createProcess(phone, { onScreen }) {
 
   /** JavaScript timers run only while the app is on screen or a task is active. */
   function fire(timer) {
-    if (process.onScreen || process.activeTasks > 0) timer.callback();
+    if (process.onScreen || (process.activeTasks > 0 && !process.timersStall)) timer.callback();
     else heldTimers.add(timer);
   }
 

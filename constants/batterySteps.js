@@ -58,6 +58,8 @@ export const BACKGROUND_ADVICE = {
     facts: [
       "After the phone restarts, nothing plays until it has been unlocked once.",
       "After a force-stop, nothing plays until the app is opened again.",
+      "Android pauses an app that isn't opened for a few months. In this app's settings, switch off “Pause app activity if unused”.",
+      "A schedule's start counts as an alarm, so it can end Do Not Disturb. To prevent that, open your Do Not Disturb schedule and switch off “Alarm can override end time”.",
       "The steps vary with the phone's maker and system version.",
     ],
   },

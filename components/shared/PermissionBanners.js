@@ -33,6 +33,17 @@ export default function PermissionBanners() {
           </ActionButton>
         </Notice>
       )}
+      {!allowed.runningUnopened && (
+        <Notice
+          icon="moon-outline"
+          title="Android may pause this app"
+          message="If you don't open it for a few months, schedules stop. In its settings, switch off “Pause app activity if unused”, which some phones call “Manage app if unused”."
+        >
+          <ActionButton kind="main" onPress={system.openAppSettings}>
+            Keep schedules running
+          </ActionButton>
+        </Notice>
+      )}
     </>
   );
 }

@@ -22,7 +22,7 @@ test("battery help has each maker's steps, and says what a restart and a force-s
   await user.tap("Battery help");
   expect(screen.getByRole("radio", { name: "Samsung" })).toBeChecked();
   await user.tap("Huawei", "radio");
-  for (const text of [/App launch/, /unlocked once/, /force-stop/])
+  for (const text of [/App launch/, /unlocked once/, /force-stop/, /override end time/])
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
@@ -40,6 +40,21 @@ test("a denied permission has a banner that links to its setting, and goes away 
     await phone.openApp();
   });
   expect(screen.queryByText(/Alarms are not allowed|Notifications are off/)).toBeNull();
+});
+
+test("while Android may hibernate the app, a banner links to the setting", async () => {
+  const family = await familyWith({ pausesUnusedApp: true });
+  const { phone } = family;
+  const user = await showApp(family);
+  await user.tap("Keep schedules running");
+  expect(phone.openedSettings).toEqual(["app"]);
+
+  await act(async () => {
+    phone.process.setOnScreen(false);
+    phone.pausesUnusedApp = false;
+    await phone.openApp();
+  });
+  expect(screen.queryByText("Android may pause this app")).toBeNull();
 });
 
 test("both permissions are asked for when the first schedule is saved, and not again", async () => {

@@ -1,4 +1,4 @@
-// Config plugin: takes away the Android app's means of sending data anywhere.
+// Config plugin: the Android app's data leaves the phone only when its owner moves to a new one.
 const { mkdirSync, writeFileSync } = require("node:fs");
 const { dirname, join } = require("node:path");
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
@@ -22,20 +22,21 @@ const FILES = {
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
 </manifest>
 `,
-  // From Android 12, allowBackup="false" no longer stops a transfer to another phone.
+  // From Android 12, allowBackup="false" stops only the cloud backup, and this rules the transfer.
+  // The database is all that was stored. Alarms and access to files belong to the old phone.
   "app/src/main/res/xml/keep_on_device.xml": `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
   <cloud-backup>
 ${EXCLUDE_ALL}
   </cloud-backup>
   <device-transfer>
-${EXCLUDE_ALL}
+    <include domain="database" path="." />
   </device-transfer>
 </data-extraction-rules>
 `,
 };
 
-function withoutBackup(config) {
+function withoutCloudBackup(config) {
   return withAndroidManifest(
     { ...config, android: { ...config.android, allowBackup: false } },
     (mod) => {
@@ -62,5 +63,5 @@ function withFiles(config) {
 
 module.exports = function withDataKeptOnDevice(config) {
   const blocked = AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED_PERMISSIONS);
-  return withFiles(withoutBackup(blocked));
+  return withFiles(withoutCloudBackup(blocked));
 };

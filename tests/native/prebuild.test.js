@@ -2,7 +2,7 @@ import { execSync } from "node:child_process";
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
-import { AndroidConfig } from "expo/config-plugins";
+import { AndroidConfig, XML } from "expo/config-plugins";
 
 const folder = mkdtempSync(join(tmpdir(), "prebuild-"));
 const inAndroid = (path) => join(folder, "android", path);
@@ -62,14 +62,20 @@ test("the app asks for what playback needs, and a release cannot reach the netwo
   expect(permissions(await readManifest("release"), { removed: true })).toEqual(["INTERNET"]);
 });
 
-test("nothing is backed up or transferred", () => {
+test("nothing goes to the cloud, and the database goes to a new phone", async () => {
   expect(manifest.application[0].$).toMatchObject({
     "android:allowBackup": "false",
     "android:dataExtractionRules": "@xml/keep_on_device",
   });
-  expect(readFileSync(inAndroid("app/src/main/res/xml/keep_on_device.xml"), "utf8")).toMatch(
-    /<device-transfer>[^]*domain="database"/,
-  );
+  const path = inAndroid("app/src/main/res/xml/keep_on_device.xml");
+  const rules = (await XML.readXMLAsync({ path }))["data-extraction-rules"];
+  const whole = (domain) => ({ $: { domain, path: "." } });
+  expect(rules).toEqual({
+    "cloud-backup": [
+      { exclude: ["root", "file", "database", "sharedpref", "external"].map(whole) },
+    ],
+    "device-transfer": [{ include: [whole("database")] }],
+  });
 });
 
 test("the receivers and the service are declared, and closed to other apps", () => {
@@ -89,6 +95,14 @@ test("the receivers and the service are declared, and closed to other apps", () 
     "MY_PACKAGE_REPLACED",
     "SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED",
   ]);
+});
+
+test("a tap on a prompt goes through an activity that is closed to other apps", () => {
+  expect(named(manifest.application[0].activity, ".PromptActivity").$).toMatchObject({
+    "android:exported": "false",
+    "android:excludeFromRecents": "true",
+    "android:taskAffinity": "",
+  });
 });
 
 test("Gradle targets API 36 and raises the storage cap", () => {

@@ -1,31 +1,17 @@
-import { useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { PALETTE } from "../constants/palette";
 import { GAP, TOUCH_SIZE } from "../constants/spacing";
-import { useTapGuard } from "./useTapGuard";
+import { useFramedTapGuard } from "./useFramedTapGuard";
 
 export default function Toggle({ label, value, onChange }) {
-  const guarded = useTapGuard();
-  const touchStart = useRef(null);
-
-  // A switch does not say where it was touched, so its frame looks on.
-  function noteTouch({ nativeEvent }) {
-    touchStart.current = { nativeEvent };
-    return false;
-  }
-
-  function flip(next) {
-    guarded(() => onChange(next))(touchStart.current);
-    touchStart.current = null;
-  }
-
+  const { frame, wasMeant } = useFramedTapGuard();
   return (
-    <View style={styles.target} onStartShouldSetResponderCapture={noteTouch}>
+    <View style={styles.target} {...frame}>
       <Switch
         accessibilityLabel={label}
         value={value}
-        onValueChange={flip}
+        onValueChange={(next) => wasMeant() && onChange(next)}
         color={PALETTE.accent}
         style={styles.switch}
       />

@@ -1,17 +1,25 @@
-import { isRealDate, yearOf } from "../rules/calendar";
+// A region's public holidays, cached from the bundled file.
+import { yearOf } from "../rules/calendar";
 import { formatCount } from "../utils/format";
-import { Refusal } from "../utils/Refusal";
-import { upsertRow } from "../utils/rows";
 import { settingsOf } from "./queries";
 
 /** The chosen region, or else the device's own. Null when neither is known. */
 export function holidayRegionOf(state, device) {
-  return settingsOf(state).holidayRegion ?? device.holidays.deviceRegion();
+  const region = settingsOf(state).holidayRegion ?? device.holidays.deviceRegion();
+  return device.holidays.defaultPartOf(region) ?? region;
 }
 
-function holidaysAreCurrent(state, region, today) {
-  const { holidaysFetchedRegion, holidaysFetchedYear } = settingsOf(state);
-  return !region || (holidaysFetchedRegion === region && holidaysFetchedYear === yearOf(today));
+/** The settings that say what the cache was made from, as they are when it is current. */
+function cacheBasis(state, device, today) {
+  return {
+    holidaysFetchedRegion: holidayRegionOf(state, device),
+    holidaysFetchedYear: yearOf(today),
+    holidaysFetchedEdition: device.holidays.edition(),
+  };
+}
+
+function isCachedFrom(state, basis) {
+  return Object.entries(basis).every(([name, value]) => settingsOf(state)[name] === value);
 }
 
 /** The regions that can be chosen: none if the bundled file cannot be read. */
@@ -23,49 +31,43 @@ export function holidayRegions(device) {
   }
 }
 
-/** What Settings says of the public holidays in force. */
-export function holidayStatus(state, region, today) {
-  if (!region) return "Choose one to skip its public holidays.";
-  if (!holidaysAreCurrent(state, region, today)) return "Using saved holidays";
-  const year = yearOf(today);
-  const days = state.holidays.filter(
-    (row) => row.source === "provider" && yearOf(row.date) === year,
-  );
-  return days.length > 0
-    ? `${formatCount(days.length, "public holiday")} in ${year}`
-    : `No holiday data for this region in ${year}. Add dates below.`;
+/** The public holidays in force in the year of `today`, by date. */
+export function publicHolidaysOf(state, today) {
+  return state.holidays
+    .filter(({ source, date }) => source === "provider" && yearOf(date) === yearOf(today))
+    .sort((a, b) => a.date.localeCompare(b.date));
 }
 
-/** Reads the bundled file when the year or the region has changed. On failure the cache stays. */
+/** What Settings says of the public holidays in force. */
+export function holidayStatus(state, device, today) {
+  if (!holidayRegionOf(state, device)) return "Choose one to skip its public holidays.";
+  if (!isCachedFrom(state, cacheBasis(state, device, today))) return "Using saved holidays";
+  const { length } = publicHolidaysOf(state, today);
+  return length > 0
+    ? `${formatCount(length, "public holiday")} in ${yearOf(today)}`
+    : `No holiday data for this region in ${yearOf(today)}. Add dates below.`;
+}
+
+/** Reads the bundled file when it, the year or the region has changed. On failure the cache stays. */
 export function refreshHolidays({ store, device }, today) {
   const state = store.get();
-  const region = holidayRegionOf(state, device);
-  if (holidaysAreCurrent(state, region, today)) return;
-  const year = yearOf(today);
+  const basis = cacheBasis(state, device, today);
+  const region = basis.holidaysFetchedRegion;
+  if (!region || isCachedFrom(state, basis)) return;
   let days;
   try {
+    // Settings that were not read may name another region than the device's.
+    store.refuseIfUnread("settings");
     days = device.holidays.read(region);
   } catch {
     return;
   }
   const provided = days
     // Alarms are set, and windows stay open, across New Year.
-    .filter(({ date }) => Math.abs(yearOf(date) - year) <= 1)
+    .filter(({ date }) => Math.abs(yearOf(date) - yearOf(today)) <= 1)
     .map(({ date, name }) => ({ id: `${region}/${date}`, date, name, region, source: "provider" }));
   store.update({
     holidays: [...state.holidays.filter(({ source }) => source === "manual"), ...provided],
-    settings: { ...state.settings, holidaysFetchedRegion: region, holidaysFetchedYear: year },
+    settings: { ...state.settings, ...basis },
   });
-}
-
-export function addManualHoliday({ store }, date) {
-  return store.commit(({ holidays }) => {
-    if (!isRealDate(date)) throw new Refusal("Choose a date.", "date");
-    const holiday = { id: `manual/${date}`, date, name: "", region: "", source: "manual" };
-    return { holidays: upsertRow(holidays, holiday) };
-  });
-}
-
-export function removeManualHoliday({ store }, id) {
-  return store.commit(({ holidays }) => ({ holidays: holidays.filter((row) => row.id !== id) }));
 }

@@ -1,41 +1,31 @@
-import { useState } from "react";
 import { useEdit } from "../../hooks/shared/useEdit";
 import { useStored } from "../../hooks/shared/useStored";
-import { useToday } from "../../hooks/shared/useToday";
-import { addManualHoliday, removeManualHoliday } from "../../storage/holidays";
-import ActionButton from "../../ui/ActionButton";
+import { manualHolidaysOf, removeManualHoliday } from "../../storage/manualHolidays";
 import Field from "../../ui/Field";
 import GlyphButton from "../../ui/GlyphButton";
 import RowCard from "../../ui/RowCard";
-import WallClockInput from "../../ui/WallClockInput";
 import { formatDate } from "../../utils/format";
+import ManualHolidayForm from "./ManualHolidayForm";
+
+function titleOf({ first, last }) {
+  return first === last ? formatDate(first) : `${formatDate(first)} – ${formatDate(last)}`;
+}
 
 export default function ManualHolidays() {
   const edit = useEdit();
-  const [date, setDate] = useState(useToday());
-  const manual = useStored().holidays.filter(({ source }) => source === "manual");
-  manual.sort((a, b) => b.date.localeCompare(a.date));
-
   return (
     <Field label="Your own holidays">
-      <WallClockInput
-        mode="date"
-        label="Holiday date"
-        value={Date.parse(date)}
-        onChange={(value) => setDate(formatDate(value, "YYYY-MM-DD"))}
-      />
-      <ActionButton icon="add-outline" onPress={() => edit((app) => addManualHoliday(app, date))}>
-        Add holiday
-      </ActionButton>
-      {manual.map((holiday) => (
+      <ManualHolidayForm />
+      {manualHolidaysOf(useStored()).map((entry) => (
         <RowCard
-          key={holiday.id}
-          title={formatDate(holiday.date)}
+          key={entry.id}
+          title={titleOf(entry)}
+          subtitle={entry.days > 1 && `${entry.days} days`}
           trailing={
             <GlyphButton
               icon="trash-outline"
-              label={`Remove ${formatDate(holiday.date)}`}
-              onPress={() => edit((app) => removeManualHoliday(app, holiday.id))}
+              label={`Remove ${titleOf(entry)}`}
+              onPress={() => edit((app) => removeManualHoliday(app, entry.id))}
             />
           }
         />

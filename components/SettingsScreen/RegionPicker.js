@@ -1,24 +1,17 @@
 import { useState } from "react";
-import { nameKey } from "../../rules/names";
+import { findRegions } from "../../rules/regionSearch";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
 import RowCard from "../../ui/RowCard";
 import Sheet from "../../ui/Sheet";
 import TextField from "../../ui/TextField";
 
-/** So that "turkiye" finds Türkiye. */
-function searchKey(text) {
-  return nameKey(text)
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "");
-}
-
 export default function RegionPicker({ regions, chosen, onChoose, onClose }) {
   const [search, setSearch] = useState("");
   return (
     <Sheet title="Holiday region" onClose={onClose}>
       <CardList
-        items={regions.filter(({ name }) => searchKey(name).includes(searchKey(search)))}
+        items={findRegions(regions, search)}
         keyOf={({ code }) => code}
         header={<TextField label="Search" value={search} onChangeText={setSearch} />}
         empty={

@@ -3,6 +3,8 @@ import { yearOf } from "../rules/calendar";
 import { formatCount } from "../utils/format";
 import { settingsOf } from "./queries";
 
+const isPublic = ({ source }) => source === "provider";
+
 /** The chosen region, or else the device's own. Null when neither is known. */
 export function holidayRegionOf(state, device) {
   const region = settingsOf(state).holidayRegion ?? device.holidays.deviceRegion();
@@ -19,7 +21,12 @@ function cacheBasis(state, device, today) {
 }
 
 function isCachedFrom(state, basis) {
-  return Object.entries(basis).every(([name, value]) => settingsOf(state)[name] === value);
+  const settings = settingsOf(state);
+  return (
+    Object.entries(basis).every(([name, value]) => settings[name] === value) &&
+    // The rows can be lost while the settings are not.
+    state.holidays.filter(isPublic).length === settings.holidaysFetchedCount
+  );
 }
 
 /** The regions that can be chosen: none if the bundled file cannot be read. */
@@ -34,7 +41,7 @@ export function holidayRegions(device) {
 /** The public holidays in force in the year of `today`, by date. */
 export function publicHolidaysOf(state, today) {
   return state.holidays
-    .filter(({ source, date }) => source === "provider" && yearOf(date) === yearOf(today))
+    .filter((row) => isPublic(row) && yearOf(row.date) === yearOf(today))
     .sort((a, b) => a.date.localeCompare(b.date));
 }
 
@@ -48,16 +55,20 @@ export function holidayStatus(state, device, today) {
     : `No holiday data for this region in ${yearOf(today)}. Add dates below.`;
 }
 
+/** Settings that know nothing of the cache were lost, and may have named its region. */
+function outlivesSettings(state, today) {
+  const { holidayRegion, holidaysFetchedRegion } = settingsOf(state);
+  return !holidayRegion && !holidaysFetchedRegion && publicHolidaysOf(state, today).length > 0;
+}
+
 /** Reads the bundled file when it, the year or the region has changed. On failure the cache stays. */
 export function refreshHolidays({ store, device }, today) {
   const state = store.get();
   const basis = cacheBasis(state, device, today);
   const region = basis.holidaysFetchedRegion;
-  if (!region || isCachedFrom(state, basis)) return;
+  if (!region || isCachedFrom(state, basis) || outlivesSettings(state, today)) return;
   let days;
   try {
-    // Settings that were not read may name another region than the device's.
-    store.refuseIfUnread("settings");
     days = device.holidays.read(region);
   } catch {
     return;
@@ -67,7 +78,7 @@ export function refreshHolidays({ store, device }, today) {
     .filter(({ date }) => Math.abs(yearOf(date) - yearOf(today)) <= 1)
     .map(({ date, name }) => ({ id: `${region}/${date}`, date, name, region, source: "provider" }));
   store.update({
-    holidays: [...state.holidays.filter(({ source }) => source === "manual"), ...provided],
-    settings: { ...state.settings, ...basis },
+    holidays: [...state.holidays.filter((row) => !isPublic(row)), ...provided],
+    settings: { ...state.settings, ...basis, holidaysFetchedCount: provided.length },
   });
 }

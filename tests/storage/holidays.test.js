@@ -60,6 +60,13 @@ test("a new edition of the file replaces the cache, and is then not read again",
   expect(phone.holidayFileReads).toBe(1);
 });
 
+test("a cache that was damaged is made again", async () => {
+  const family = await familyWith({ from: "2027-02-28T00:00:00+09:00", region: "KR", plan });
+  family.phone.keyValue.values.set("Holiday", "{");
+  await family.until(Date.parse("2027-03-02T12:00:00+09:00"));
+  expect(daysPlayed(family)).toEqual(["2027-02-28", "2027-03-02"]);
+});
+
 test("while the settings cannot be read, the chosen region's holidays stay", async () => {
   const family = await familyWith({ from: "2027-02-28T00:00:00+09:00", region: "FR", plan });
   await chooseRegion(family, "KR");

@@ -2,6 +2,7 @@
 // documents folder, whose full path can change with an app update.
 import { Directory, File, Paths } from "expo-file-system";
 import { grants } from "./grants";
+import { inspect } from "./inspect";
 import { pick } from "./picker";
 import { tryLoading } from "./trialLoad";
 
@@ -13,6 +14,12 @@ function copiesFolder() {
 
 function fileFor(uri) {
   return uri.startsWith(COPY) ? new File(copiesFolder(), uri.slice(COPY.length)) : new File(uri);
+}
+
+/** At the cap no grant can be taken, not even one that is held. Then only their count can tell. */
+function isGrantedAlready(uri, libraryUris) {
+  const addresses = libraryUris.filter((one) => !one.startsWith(COPY));
+  return addresses.includes(uri) && grants.count() >= addresses.length;
 }
 
 export const files = {
@@ -33,6 +40,11 @@ export const files = {
     }
   },
 
+  inspect: (picked) => inspect(new File(picked.uri)),
+
+  /** A `uri` at which there is nothing, for a track whose address has passed to another file. */
+  nowhere: (trackId) => `${COPY}${trackId}-lost`,
+
   async sameContents(uri, picked) {
     const [kept, other] = await Promise.all(
       [uri, picked.uri].map((one) => fileFor(one).digest("MD5")),
@@ -41,8 +53,8 @@ export const files = {
   },
 
   /** Makes a picked file outlast a reboot. Resolves to the track's `uri`. */
-  async keep(picked, trackId) {
-    if (grants.take(picked.uri)) return picked.uri;
+  async keep(picked, trackId, libraryUris) {
+    if (grants.take(picked.uri) || isGrantedAlready(picked.uri, libraryUris)) return picked.uri;
     // iOS tells formats apart by their extensions.
     const uri = COPY + trackId + (picked.name.match(/\.[a-z0-9]{1,5}$/i)?.[0] ?? "");
     copiesFolder().create({ idempotent: true });

@@ -1,5 +1,6 @@
 // A page cannot reopen a picked file, so each is copied into IndexedDB under the track's `uri`.
 import { createStore, del, get, set } from "idb-keyval";
+import { inspect } from "./inspect";
 import { pick } from "./picker";
 import { tryLoading } from "./trialLoad";
 
@@ -32,6 +33,10 @@ export const files = {
     if (!found) forgetAddress(uri);
     return found;
   },
+
+  inspect: (picked) => inspect(picked.file),
+
+  nowhere: (trackId) => `copy:${trackId}-lost`,
 
   async sameContents(uri, picked) {
     const blobs = [await get(uri, table), picked.file];

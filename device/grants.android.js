@@ -7,5 +7,6 @@ const CAP = Platform.Version >= 30 ? 512 : 128;
 export const grants = {
   /** Keeps read access across reboots. False if the file has to be copied instead. */
   take: (uri) => PlaybackWake.countGrants() < CAP && PlaybackWake.takeGrant(uri),
+  count: () => PlaybackWake.countGrants(),
   release: (uri) => PlaybackWake.releaseGrant(uri),
 };

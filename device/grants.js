@@ -1,2 +1,2 @@
 // iOS hands over a temporary copy of a picked file, so there is nothing to keep access to.
-export const grants = { take: () => false, release() {} };
+export const grants = { take: () => false, count: () => 0, release() {} };

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 
-// Providers label audio in many ways, or not at all. A trial load is the real test.
+// Providers label audio in many ways, or not at all, and call every .mp4 and .webm a video.
+// A trial load is the real test.
 const TYPES = Platform.select({
-  android: ["audio/*", "application/ogg", "application/octet-stream"],
+  android: ["audio/*", "application/ogg", "application/octet-stream", "video/mp4", "video/webm"],
   default: ["*/*"],
 });
 

@@ -1,40 +1,77 @@
-import { compareNames, lengthProblem, nameKey, tidyName } from "../rules/names";
+import { lengthProblem, nameKey, tidyName } from "../rules/names";
+import { formatTimeRange } from "../utils/format";
 import { Refusal } from "../utils/Refusal";
-import { byId, patchRow } from "../utils/rows";
-import { scheduleTitle } from "./queries";
+import { patchRow } from "../utils/rows";
+import { releaseUnused } from "./fileRelease";
+import { tracksInGroup } from "./groupQueries";
+import { nicknameOf, scheduleTitle, trackIdsOf } from "./queries";
 
-/** The library is stored in the order in which it is shown, so that no screen has to sort it. */
-export function inLibraryOrder(tracks) {
-  return [...tracks].sort((a, b) => compareNames(a.displayTitle, b.displayTitle));
+function refuseIfUnfit(text, noun) {
+  const problem = nameKey(text) ? lengthProblem(tidyName(text), noun) : `Enter a ${noun}.`;
+  if (problem) throw new Refusal(problem, noun);
 }
 
 export function renameTrack({ store }, id, title) {
-  const displayTitle = tidyName(title);
   return store.commit(({ tracks }) => {
-    const problem = nameKey(title) ? lengthProblem(displayTitle, "title") : "Enter a title.";
-    if (problem) throw new Refusal(problem, "title");
-    return { tracks: inLibraryOrder(patchRow(tracks, id, { displayTitle })) };
+    refuseIfUnfit(title, "title");
+    return { tracks: patchRow(tracks, id, { displayTitle: tidyName(title) }) };
   });
 }
 
-/** Why the track cannot be removed, naming the schedules that play it. Null when it can be. */
-export function removalProblem(state, trackId) {
-  const users = state.scheduleTracks
-    .filter((entry) => entry.trackId === trackId)
-    .map((entry) => byId(state.schedules).get(entry.scheduleId))
-    .filter(Boolean)
-    .map((schedule) => `“${scheduleTitle(state, schedule)}”`);
+export function renameGroup({ store }, id, name) {
+  return store.commit((state) => {
+    refuseIfUnfit(name, "name");
+    const isShown = (group) => group.id !== id && tracksInGroup(state, group.id).length > 1;
+    const twin = state.groups.find((one) => isShown(one) && nameKey(one.name) === nameKey(name));
+    if (twin) throw new Refusal(`Another group is called “${twin.name}”.`, "name");
+    // The first name goes on deciding where the group is listed.
+    const renamed = (group) => ({
+      ...group,
+      name: tidyName(name),
+      sortName: group.sortName ?? group.name,
+      renamed: true,
+    });
+    return { groups: state.groups.map((group) => (group.id === id ? renamed(group) : group)) };
+  });
+}
+
+/** Why one track, or a group's tracks, cannot be removed, naming the schedules. Null if they can. */
+export function removalProblem(state, trackIds, uses24Hours) {
+  const leaving = new Set(trackIds);
+  const users = state.schedules
+    .filter((schedule) => trackIdsOf(state, schedule.id).some((id) => leaving.has(id)))
+    .map((schedule) => {
+      const time = formatTimeRange(schedule, uses24Hours);
+      return `“${scheduleTitle(state, schedule)}” (${nicknameOf(state, schedule.profileId)}, ${time})`;
+    });
   if (users.length === 0) return null;
+  const what = trackIds.length === 1 ? "track" : "group";
   const them = users.length === 1 ? "that schedule" : "those schedules";
-  return `This track is used by ${users.join(", ")}. Take it out of ${them} first.`;
+  return `This ${what} is used by ${users.join(", ")}. Take it out of ${them} first.`;
 }
 
-export async function removeTrack({ store, device }, id) {
-  const track = byId(store.get().tracks).get(id);
+async function removeTracks(app, isLeaving) {
+  const { store, device } = app;
+  let uris;
   await store.commit((state) => {
-    const problem = removalProblem(state, id);
+    // Lists that could not be read may use these tracks.
+    store.refuseIfUnread("schedules", "scheduleTracks");
+    const leaving = state.tracks.filter(isLeaving);
+    const ids = leaving.map(({ id }) => id);
+    const problem = removalProblem(state, ids, device.clock.uses24Hours());
     if (problem) throw new Refusal(problem);
-    return { tracks: state.tracks.filter((row) => row.id !== id) };
+    uris = leaving.map(({ uri }) => uri);
+    const tracks = state.tracks.filter((track) => !isLeaving(track));
+    const groups = state.groups.filter(({ id }) => tracksInGroup({ tracks }, id).length > 0);
+    return { tracks, ...(groups.length < state.groups.length && { groups }) };
   });
-  if (track) await device.files.release(track.uri);
+  await releaseUnused(app, uris);
+}
+
+export function removeTrack(app, id) {
+  return removeTracks(app, (track) => track.id === id);
+}
+
+export function removeGroup(app, id) {
+  return removeTracks(app, (track) => track.groupId === id);
 }

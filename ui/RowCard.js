@@ -4,18 +4,22 @@ import { PALETTE, TONES } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import Glyph from "./Glyph";
 import Lettering from "./Lettering";
+import LongTitle from "./LongTitle";
 import Pill from "./Pill";
 import Tappable from "./Tappable";
 
 /**
  * A list row: an icon in a box, a title over a subtitle, and a figure over a pill. `leading` and
- * `trailing` are controls beside the tappable part, and `children` go below it.
+ * `trailing` are controls beside the tappable part, and `children` go below it. `source` is a
+ * `{ text, partsAt }` under the title, for what the row is part of.
  */
 export default function RowCard({
   tone = "plain",
   icon,
   iconGround,
   title,
+  titlePartsAt,
+  source,
   subtitle,
   figure,
   pill,
@@ -37,9 +41,14 @@ export default function RowCard({
             </View>
           )}
           <View style={styles.words}>
-            <Lettering kind="title" numberOfLines={2}>
+            <LongTitle kind="title" partsAt={titlePartsAt}>
               {title}
-            </Lettering>
+            </LongTitle>
+            {source && (
+              <LongTitle kind="cardNote" partsAt={source.partsAt}>
+                {source.text}
+              </LongTitle>
+            )}
             {subtitle ? <Lettering kind="cardNote">{subtitle}</Lettering> : null}
           </View>
           {(figure || pill) && (

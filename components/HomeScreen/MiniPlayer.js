@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { GAP, TOUCH_SIZE } from "../../constants/spacing";
 import { STATUSES } from "../../constants/statuses";
 import { useStored } from "../../hooks/shared/useStored";
-import { nicknameOf, titleOf } from "../../storage/queries";
+import { nicknameOf } from "../../storage/queries";
+import { labelsOf } from "../../storage/trackLabels";
 import RowCard from "../../ui/RowCard";
 import PlayPauseButton from "../shared/PlayPauseButton";
 import TrackProgress from "./TrackProgress";
@@ -11,15 +12,19 @@ import TrackProgress from "./TrackProgress";
 export default function MiniPlayer({ session }) {
   const navigation = useNavigation();
   const state = useStored();
-  const title = session.trackId ? titleOf(state, session.trackId) : session.label;
+  const { title, group } = session.trackId
+    ? labelsOf(state, session.trackId)
+    : { title: { text: session.label } };
   const { label, tone } = STATUSES[session.state];
   const subtitle = `${nicknameOf(state, session.profileId)} · ${label}`;
   return (
     <RowCard
       tone={tone}
-      title={title}
+      title={title.text}
+      titlePartsAt={title.partsAt}
+      source={group}
       subtitle={subtitle}
-      aria-label={`Open the player: ${title} ${subtitle}`}
+      aria-label={`Open the player: ${[title.text, group?.text, subtitle].filter(Boolean).join(" ")}`}
       onPress={() => navigation.navigate("Player")}
       trailing={
         <View style={styles.button}>

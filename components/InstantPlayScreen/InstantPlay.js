@@ -1,15 +1,17 @@
 import { useInstantPlay } from "../../hooks/InstantPlayScreen/useInstantPlay";
 import ActionButton from "../../ui/ActionButton";
 import ConfirmDialog from "../../ui/ConfirmDialog";
+import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import ProblemText from "../../ui/ProblemText";
+import { formatCount } from "../../utils/format";
 import TrackChecklist from "../shared/TrackChecklist";
 import InstantOptions from "./InstantOptions";
 import ScheduleChoice from "./ScheduleChoice";
 
 export default function InstantPlay() {
   const instant = useInstantPlay();
-  const { form, change } = instant;
+  const { form, change, ticked } = instant;
   const header = <InstantOptions instant={instant} />;
 
   return (
@@ -17,6 +19,12 @@ export default function InstantPlay() {
       footer={
         <>
           <ProblemText>{instant.problem}</ProblemText>
+          {form.tab === "tracks" && ticked.size > 0 && (
+            <Lettering
+              centred
+              aria-live="polite"
+            >{`${formatCount(ticked.size, "track")} ticked`}</Lettering>
+          )}
           <ActionButton kind="main" icon="play" onPress={instant.start}>
             Start
           </ActionButton>
@@ -24,11 +32,7 @@ export default function InstantPlay() {
       }
     >
       {form.tab === "tracks" ? (
-        <TrackChecklist
-          header={header}
-          picked={form.picked}
-          onChange={(picked) => change({ picked })}
-        />
+        <TrackChecklist header={header} ticked={ticked} onChange={instant.changeTicks} />
       ) : (
         <ScheduleChoice
           header={header}

@@ -1,54 +1,69 @@
 import { useState } from "react";
-import { useImport } from "../../hooks/shared/useImport";
-import { useStored } from "../../hooks/shared/useStored";
+import { useStartImport } from "../../hooks/shared/useImport";
 import ActionButton from "../../ui/ActionButton";
-import CardList from "../../ui/CardList";
 import GlyphButton from "../../ui/GlyphButton";
 import Page from "../../ui/Page";
+import GroupCard from "../shared/GroupCard";
+import GroupedTracks from "../shared/GroupedTracks";
 import ImportStatus from "../shared/ImportStatus";
-import NoTracks from "../shared/NoTracks";
 import TrackCard from "../shared/TrackCard";
-import RemoveTrackDialog from "./RemoveTrackDialog";
-import RenameTrackDialog from "./RenameTrackDialog";
+import RemoveDialog from "./RemoveDialog";
+import RenameDialog from "./RenameDialog";
 
 export default function Library() {
-  const { tracks } = useStored();
-  const importer = useImport();
+  const startImport = useStartImport();
   const [renaming, setRenaming] = useState(null);
   const [removing, setRemoving] = useState(null);
+
+  const removeButton = (name, subject) => (
+    <GlyphButton
+      icon="trash-outline"
+      label={`Remove ${name}`}
+      onPress={() => setRemoving(subject)}
+    />
+  );
 
   return (
     <Page
       footer={
         <>
-          <ImportStatus importer={importer} />
-          <ActionButton kind="main" icon="add-outline" onPress={importer.start}>
+          <ImportStatus />
+          <ActionButton kind="main" icon="add-outline" onPress={startImport}>
             Add files
           </ActionButton>
         </>
       }
     >
-      <CardList
-        items={tracks}
-        empty={<NoTracks />}
-        renderRow={(track) => (
+      <GroupedTracks
+        renderGroup={({ group, tracks, isOpen, toggle }) => (
+          <GroupCard
+            group={group}
+            tracks={tracks}
+            icon={isOpen ? "chevron-down-outline" : "chevron-forward-outline"}
+            aria-expanded={isOpen}
+            onPress={toggle}
+            trailing={removeButton(group.name, { group })}
+          >
+            {isOpen && (
+              <ActionButton icon="pencil-outline" onPress={() => setRenaming({ group })}>
+                Rename group
+              </ActionButton>
+            )}
+          </GroupCard>
+        )}
+        renderTrack={({ track, underGroup }) => (
           <TrackCard
-            track={track}
+            trackId={track.id}
+            underGroup={underGroup}
             icon="musical-note-outline"
             accessibilityHint="Renames the track"
-            onPress={() => setRenaming(track)}
-            trailing={
-              <GlyphButton
-                icon="trash-outline"
-                label={`Remove ${track.displayTitle}`}
-                onPress={() => setRemoving(track)}
-              />
-            }
+            onPress={() => setRenaming({ track })}
+            trailing={removeButton(track.displayTitle, { track })}
           />
         )}
       />
-      {renaming && <RenameTrackDialog track={renaming} onClose={() => setRenaming(null)} />}
-      {removing && <RemoveTrackDialog track={removing} onClose={() => setRemoving(null)} />}
+      {renaming && <RenameDialog {...renaming} onClose={() => setRenaming(null)} />}
+      {removing && <RemoveDialog {...removing} onClose={() => setRemoving(null)} />}
     </Page>
   );
 }

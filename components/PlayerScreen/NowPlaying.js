@@ -3,10 +3,11 @@ import { GAP } from "../../constants/spacing";
 import { useApp } from "../../context/AppContext";
 import { useStored } from "../../hooks/shared/useStored";
 import { minuteAt } from "../../rules/calendar";
-import { nicknameOf, titleOf } from "../../storage/queries";
+import { nicknameOf } from "../../storage/queries";
 import Lettering from "../../ui/Lettering";
 import Stack from "../../ui/Stack";
 import { formatTimeOfDay } from "../../utils/format";
+import TrackName from "../shared/TrackName";
 
 const HOLD_UPS = {
   paused: "Paused",
@@ -25,9 +26,15 @@ export default function NowPlaying({ session }) {
     <Stack gap="tight">
       <Lettering centred>{`${session.label} · ${nicknameOf(state, session.profileId)}`}</Lettering>
       <Lettering centred>{[until, HOLD_UPS[session.state]].filter(Boolean).join(" · ")}</Lettering>
-      <Lettering kind="heading" centred numberOfLines={3} style={styles.title}>
-        {session.trackId ? titleOf(state, session.trackId) : "Looking for a track"}
-      </Lettering>
+      <Stack gap="tight" style={styles.title}>
+        {session.trackId ? (
+          <TrackName trackId={session.trackId} kind="heading" centred />
+        ) : (
+          <Lettering kind="heading" centred>
+            Looking for a track
+          </Lettering>
+        )}
+      </Stack>
     </Stack>
   );
 }

@@ -2,13 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useApp } from "../../context/AppContext";
 import { useEmitted } from "../../hooks/shared/useEmitted";
 import { useSession } from "../../hooks/shared/usePlayback";
-import { useStored } from "../../hooks/shared/useStored";
 import ActionButton from "../../ui/ActionButton";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
 import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
-import { byId } from "../../utils/rows";
 import TrackCard from "../shared/TrackCard";
 import NowPlaying from "./NowPlaying";
 import PlayerControls from "./PlayerControls";
@@ -18,7 +16,6 @@ export default function Player() {
   const { engine } = useApp();
   const navigation = useNavigation();
   const session = useSession();
-  const library = byId(useStored().tracks);
   const remaining = useEmitted(engine.events, engine.remaining);
 
   if (!session) {
@@ -35,7 +32,7 @@ export default function Player() {
       <CardList
         items={remaining}
         keyOf={(id) => id}
-        renderRow={(id) => <TrackCard track={library.get(id)} icon="musical-note-outline" />}
+        renderRow={(id) => <TrackCard trackId={id} icon="musical-note-outline" />}
         header={
           <>
             <NowPlaying session={session} />

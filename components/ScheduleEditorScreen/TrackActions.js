@@ -1,16 +1,29 @@
+import { useState } from "react";
 import { useStored } from "../../hooks/shared/useStored";
-import { titleOf } from "../../storage/queries";
+import { movesOf, without } from "../../rules/arranging";
+import { groupOf } from "../../storage/groupQueries";
 import ActionButton from "../../ui/ActionButton";
+import ChoiceChips from "../../ui/ChoiceChips";
 import DarkDialog from "../../ui/DarkDialog";
 import Lettering from "../../ui/Lettering";
 import Stack from "../../ui/Stack";
+import TrackName from "../shared/TrackName";
+import MoveButtons from "./MoveButtons";
 
-/** What can be done with one track of the list. Moving it here needs no dragging. */
+const SCOPES = [
+  { value: "track", label: "This track" },
+  { value: "group", label: "Whole group" },
+];
+
+/** What can be done with one track of the list, or with its group. Moving here needs no dragging. */
 export default function TrackActions({ trackId, trackIds, onChange, onClose }) {
-  const index = trackIds.indexOf(trackId);
-  const others = trackIds.filter((id) => id !== trackId);
-  const moveTo = (to) =>
-    onChange({ trackIds: [...others.slice(0, to), trackId, ...others.slice(to)] });
+  const state = useStored();
+  const [scope, setScope] = useState("track");
+  const runOf = (id) => groupOf(state, id)?.id ?? `track:${id}`;
+  const fellows = trackIds.filter((id) => runOf(id) === runOf(trackId));
+  const isGroup = scope === "group";
+  const moved = isGroup ? fellows : [trackId];
+  const [first, last] = [moved[0], moved.at(-1)].map((id) => trackIds.indexOf(id) + 1);
 
   function finishWith(fields) {
     onChange(fields);
@@ -19,7 +32,7 @@ export default function TrackActions({ trackId, trackIds, onChange, onClose }) {
 
   return (
     <DarkDialog
-      title={titleOf(useStored(), trackId)}
+      title="Arrange"
       onDismiss={onClose}
       buttons={
         <ActionButton kind="main" onPress={onClose}>
@@ -27,26 +40,25 @@ export default function TrackActions({ trackId, trackIds, onChange, onClose }) {
         </ActionButton>
       }
     >
-      <Lettering aria-live="polite">{`Track ${index + 1} of ${trackIds.length}`}</Lettering>
+      <TrackName trackId={trackId} />
+      {fellows.length > 1 && (
+        <ChoiceChips label="Applies to" choices={SCOPES} value={scope} onChange={setScope} />
+      )}
+      <Lettering aria-live="polite">
+        {`${isGroup ? `Tracks ${first} to ${last}` : `Track ${first}`} of ${trackIds.length}`}
+      </Lettering>
       <Stack gap="small">
-        <ActionButton icon="bookmark-outline" onPress={() => finishWith({ newPlace: trackId })}>
+        <ActionButton icon="bookmark-outline" onPress={() => finishWith({ newPlace: moved[0] })}>
           Play this next
         </ActionButton>
+        <MoveButtons
+          moves={movesOf(trackIds, moved, isGroup ? runOf : undefined)}
+          onMove={(list) => onChange({ trackIds: list })}
+        />
         <ActionButton
-          icon="arrow-up-outline"
-          disabled={index === 0}
-          onPress={() => moveTo(index - 1)}
+          icon="close-outline"
+          onPress={() => finishWith({ trackIds: without(trackIds, moved) })}
         >
-          Move up
-        </ActionButton>
-        <ActionButton
-          icon="arrow-down-outline"
-          disabled={index === others.length}
-          onPress={() => moveTo(index + 1)}
-        >
-          Move down
-        </ActionButton>
-        <ActionButton icon="close-outline" onPress={() => finishWith({ trackIds: others })}>
           Take out of this schedule
         </ActionButton>
       </Stack>

@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { GAP } from "../../constants/spacing";
 import { useStored } from "../../hooks/shared/useStored";
@@ -19,15 +19,17 @@ export default function TrackOrder({ listRef, trackIds, onChange, header }) {
     ({ item, drag, isActive }) => (
       <View style={styles.row}>
         <TrackCard
-          track={library.get(item)}
+          trackId={item}
           {...(isActive && { tone: "active" })}
           onPress={() => setChosenId(item)}
           trailing={
-            <GlyphButton
-              icon="reorder-three-outline"
-              label={`Drag ${library.get(item)?.displayTitle ?? "track"}`}
-              onPressIn={drag}
-            />
+            <View style={styles.handle}>
+              <GlyphButton
+                icon="reorder-three-outline"
+                label={`Drag ${library.get(item)?.displayTitle ?? "track"}`}
+                onPressIn={drag}
+              />
+            </View>
           }
         />
       </View>
@@ -68,5 +70,7 @@ export default function TrackOrder({ listRef, trackIds, onChange, header }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { padding: GAP.gutter },
+  // Otherwise a browser takes a touch on the handle for a scroll, and cancels the drag.
+  handle: Platform.select({ web: { touchAction: "none" }, default: {} }),
   row: { paddingBottom: GAP.small },
 });

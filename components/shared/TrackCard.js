@@ -1,13 +1,22 @@
+import { useStored } from "../../hooks/shared/useStored";
+import { labelsOf } from "../../storage/trackLabels";
 import RowCard from "../../ui/RowCard";
 import { formatPosition } from "../../utils/format";
+import { byId } from "../../utils/rows";
 
-/** A track's row. `track` is undefined when the library could not be read. */
-export default function TrackCard({ track, ...props }) {
+/** A track's row. It names the track's group, unless it is listed `underGroup`. */
+export default function TrackCard({ trackId, underGroup, ...props }) {
+  const state = useStored();
+  // Undefined when the library could not be read.
+  const track = byId(state.tracks).get(trackId);
+  const { title, group } = labelsOf(state, trackId);
   const missing = track?.missing ?? true;
   return (
     <RowCard
       tone={missing ? "trouble" : "plain"}
-      title={track?.displayTitle ?? "Unknown track"}
+      title={title.text}
+      titlePartsAt={title.partsAt}
+      source={underGroup ? null : group}
       subtitle={track?.durationMs ? formatPosition(track.durationMs) : "Length unknown"}
       pill={missing ? "missing" : undefined}
       {...props}

@@ -20,9 +20,9 @@ export function useInstantPlay() {
   const { likelyProfileId } = useNicknameFilter();
   const { submit, refusal, clearRefusal } = useSubmit();
   const [isAsking, setIsAsking] = useState(false);
+  const [ticked, setTicked] = useState(new Set());
   const [form, setForm] = useState({
     tab: "tracks",
-    picked: new Set(),
     scheduleId: null,
     profileId: likelyProfileId,
     order: "sequential",
@@ -38,10 +38,7 @@ export function useInstantPlay() {
 
   async function play() {
     setIsAsking(false);
-    const trackIds =
-      form.tab === "tracks"
-        ? state.tracks.map(({ id }) => id).filter((id) => form.picked.has(id))
-        : trackIdsOf(state, form.scheduleId);
+    const trackIds = form.tab === "tracks" ? [...ticked] : trackIdsOf(state, form.scheduleId);
     if (await submit(({ engine }) => engine.playNow({ ...form, trackIds })))
       navigation.replace("Player");
   }
@@ -49,6 +46,7 @@ export function useInstantPlay() {
   return {
     form,
     change,
+    ticked,
     play,
     isAsking,
     problem: refusal?.message,
@@ -56,6 +54,11 @@ export function useInstantPlay() {
     hoursToEnd: Math.round((endsAt - now) / HOUR_MS),
     stopAsking: () => setIsAsking(false),
     start: () => (endsAt - clock.now() > ASKS_FIRST_BEYOND_MS ? setIsAsking(true) : play()),
+
+    changeTicks(update) {
+      clearRefusal();
+      setTicked(update);
+    },
 
     setHasEnd(hasEnd) {
       const usualEnd = (minuteAt(now, clock.offsetAt) + USUAL_LENGTH_MINUTES) % DAY_MINUTES;

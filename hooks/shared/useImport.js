@@ -1,38 +1,34 @@
-import { useRef, useState } from "react";
-import { importFiles } from "../../storage/trackImport";
-import { useSubmit } from "./useEdit";
+import { useEffect } from "react";
+import { useApp } from "../../context/AppContext";
+import { useShowMessage } from "../../context/MessageContext";
+import { importerOf } from "../../storage/importer";
+import { describeAdded, describeFailure } from "../../utils/importWords";
+import { useEmitted } from "./useEmitted";
 
-/** Picks files and adds them to the library, with progress, cancel and a report. */
-export function useImport(onAdded) {
-  const { submit, refusal, clearRefusal } = useSubmit();
-  const [progress, setProgress] = useState(null);
-  const [report, setReport] = useState(null);
-  const controller = useRef(null);
-
-  async function pickAndImport(app) {
-    const picked = await app.device.files.pick();
-    if (picked.length === 0) return;
-    controller.current = new AbortController();
-    const { signal } = controller.current;
-    const onProgress = (done, total) => setProgress({ done, total });
-    setReport(null);
-    onProgress(0, picked.length);
-    const result = await importFiles(app, picked, { signal, onProgress }).finally(() =>
-      setProgress(null),
-    );
-    setReport({ ...result, cancelled: signal.aborted });
-    onAdded?.(result.addedIds);
+/** What is worth interrupting another screen for. Plain success waits in the library. */
+function messageFor({ doubtedIds, problem, report }) {
+  if (doubtedIds) {
+    return { title: "Some files need your answer", body: "Open the Audio library to go on." };
   }
+  if (problem) return { title: "Not all files were added", body: problem };
+  if (!report?.failures.length) return null;
+  return { title: describeAdded(report), body: report.failures.map(describeFailure).join("\n") };
+}
 
-  return {
-    progress,
-    report,
-    problem: refusal?.message,
-    start: () => submit(pickAndImport),
-    cancel: () => controller.current.abort(),
-    dismiss() {
-      setReport(null);
-      clearRefusal();
-    },
-  };
+/** Returns a function that picks files and adds them, and resolves to their tracks' ids. */
+export function useStartImport() {
+  const importer = importerOf(useApp());
+  const showMessage = useShowMessage();
+  return () =>
+    importer.start((status) => {
+      const message = messageFor(status);
+      if (message) showMessage(message);
+    });
+}
+
+/** The importer and its status, for the component that shows it. */
+export function useImportStatus() {
+  const importer = importerOf(useApp());
+  useEffect(() => importer.watch(), [importer]);
+  return { importer, ...useEmitted(importer.events, importer.get) };
 }

@@ -56,8 +56,8 @@ test("a track can be renamed, and removed once no schedule uses it", async () =>
   await user.tap("Remove");
   await user.text("Three").waitFor({ state: "detached" });
   expect((await storedTracks(user)).map(({ displayTitle }) => displayTitle)).toEqual([
-    "<i>Deux</i>",
     "One",
+    "<i>Deux</i>",
   ]);
 });
 

@@ -58,8 +58,9 @@ test("two files of one name and size are both added, and one file by any address
 
 test("picking a file that was moved mends its track, and its schedules with it", async () => {
   const family = await familyWith({ tracks: tracksOf(1, 600) });
+  const { contents } = family.phone.files.open(storedValue(family.phone, "Track")[0].uri);
   await family.at("01:00", "deleteFile", { track: "a1" });
-  await pickOn(family.phone, [{ name: "a1.mp3", title: "moved", folder: "Elsewhere" }]);
+  await pickOn(family.phone, [{ name: "a1.mp3", title: "moved", folder: "Elsewhere", contents }]);
   expect([await family.soundAt("07:00:01"), family.phone.files.grants.size]).toEqual([
     ["moved", 1],
     1,
@@ -97,16 +98,19 @@ test("a track in use cannot be removed, and the schedules are named", async () =
   await family.editAt("01:00", { name: "", nickname: "Joon", start: "08:00", end: "08:10" });
   const remove = (title) =>
     family.phone.use((app) => app.removeTrack(app, ...trackIdsOf(app, [title])));
-  await expect(remove("a1")).rejects.toThrow("used by “Story”, “Joon's schedule”");
+  await expect(remove("a1")).rejects.toThrow(
+    "used by “Story” (Mina, 07:00 – 07:20), “Joon's schedule” (Joon, 08:00 – 08:10)",
+  );
   await remove("a2");
   expect([titlesOn(family.phone), family.phone.files.grants.size]).toEqual([["a1", "a3"], 2]);
 });
 
-test("a renamed track takes its place in the order, and a blank title is refused", async () => {
+test("a renamed track keeps its place in the order, and a blank title is refused", async () => {
   const { phone } = await familyWith();
   const rename = (from, to) =>
     phone.use((app) => app.renameTrack(app, ...trackIdsOf(app, [from]), to));
   await rename("a1", " <b>z</b> ");
+  await rename("a3", "A");
   await expect(rename("a2", " ")).rejects.toThrow("Enter a title");
-  expect(titlesOn(phone)).toEqual(["<b>z</b>", "a2", "a3"]);
+  expect(titlesOn(phone)).toEqual(["<b>z</b>", "a2", "A"]);
 });

@@ -15,6 +15,7 @@ const FAKED = ["react", "react-native", "react-native-*", "expo", "expo-*", "@re
 
 let source;
 let compiled;
+let tagReader;
 let compilations = 0;
 
 function bundle() {
@@ -24,7 +25,8 @@ function bundle() {
     write: false,
     format: "cjs",
     resolveExtensions: [".android.js", ".js"],
-    external: [...FAKED, "./App", "../assets/holidays.json"],
+    external: [...FAKED, "./App", "../assets/holidays.json", "music-metadata"],
+    supported: { "dynamic-import": false },
     define: {
       "Date.now": "fakeSystem.now",
       "Math.random": "fakeSystem.random",
@@ -44,6 +46,22 @@ export function compileAfresh() {
   compiled = compileFunction(`${source}\n// ${compilations}`, ["module", "require", "fakeSystem"], {
     filename: "android-bundle.js",
   });
+}
+
+/** The real tag reader, which takes too long to bundle into every start. */
+export function loadTagReader() {
+  if (!tagReader) {
+    const { outputFiles } = buildSync({
+      stdin: { contents: `export * from "music-metadata";`, resolveDir: process.cwd() },
+      bundle: true,
+      write: false,
+      format: "cjs",
+    });
+    const module = {};
+    compileFunction(outputFiles[0].text, ["module"])(module);
+    tagReader = module.exports;
+  }
+  return tagReader;
 }
 
 /** Runs index.js. Returns `{ runtime, loadEdits }`. */

@@ -1,4 +1,5 @@
 // What the app's imports of native libraries resolve to in one process of the fake phone.
+import { loadTagReader } from "./bundle.mjs";
 
 const RINGER_MODE = { silent: 0, vibrate: 1, normal: 2 };
 
@@ -84,6 +85,10 @@ export function librariesFor(phone, process) {
       }),
     },
     "@react-native-async-storage/async-storage": guard({ getAllKeys, getItem, multiSet }),
+    get "music-metadata"() {
+      phone.sabotage.loadTagReader?.();
+      return loadTagReader();
+    },
     get "../assets/holidays.json"() {
       phone.holidayFileReads += 1;
       return phone.holidayFile();

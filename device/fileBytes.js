@@ -1,0 +1,16 @@
+import { FileMode } from "expo-file-system";
+
+/** Part of a file at a time. `File.slice` would load the whole of it first. */
+export function openBytes(file) {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    size: handle.size,
+    close: () => handle.close(),
+
+    /** One read at a time: the handle has a single offset. */
+    async read(start, length) {
+      handle.offset = start;
+      return handle.readBytes(length);
+    },
+  };
+}

@@ -43,9 +43,9 @@ test.each([
   ["a pause while loading is reported", "AudioPlaylist.kt", '"playWhenReady" to ref.playWhenReady'],
   ["a track that ran out is reported", "AudioPlaylist.kt", '"didAutoAdvance" to didAutoAdvance'],
   [
-    "a swipe from Recents does not pause",
+    "a swipe from Recents does not pause, and stops an idle service",
     "service/AudioControlsService.kt",
-    "override fun onTaskRemoved(rootIntent: Intent?) = Unit",
+    "onTaskRemoved(rootIntent: Intent?) {\n    if (currentPlayable == null) stopSelf()\n  }",
   ],
   [
     "a lock-screen pause outlasts a brief loss of focus",

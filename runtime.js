@@ -4,7 +4,7 @@ import { createEngine } from "./playback/engine";
 import { CrashReporter } from "./storage/CrashReporter";
 import { createStore } from "./storage/store";
 
-const store = createStore(device.keyValue);
+const store = createStore(device.keyValue, device.clock);
 const crashReporter = new CrashReporter(store, device);
 const engine = createEngine({ store, device, crashReporter });
 

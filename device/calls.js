@@ -1,2 +1,2 @@
 // Outside Android the system pauses and resumes the speaker around a call, and does not tell the app.
-export const calls = { isActive: () => false };
+export const calls = { mode: () => "normal" };

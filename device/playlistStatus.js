@@ -1,4 +1,4 @@
 /** A playlist's status as it is now. An error is not part of it: that comes once, as an event. */
-export function statusOf(playlist) {
+export function readPlaylist(playlist) {
   return playlist.currentStatus;
 }

@@ -1,15 +1,29 @@
 const HAVE_FUTURE_DATA = 3;
 
+// By playlist: its audio element as last seen, whether that `hasEnded`, and how it came to be current.
+const lastSeen = new WeakMap();
+
+function cameByRunningOut(playlist, media) {
+  const last = lastSeen.get(playlist);
+  if (last?.media === media) return last.didAutoAdvance;
+  const seen = { media, didAutoAdvance: Boolean(last?.hasEnded) };
+  media.addEventListener("ended", () => (seen.hasEnded = true), { capture: true });
+  lastSeen.set(playlist, seen);
+  return seen.didAutoAdvance;
+}
+
 /**
  * expo-audio's web playlist reports no errors, says "playing" when autoplay was blocked, and stays
  * "buffering" after a preloaded track. Its audio element knows better.
  */
-export function statusOf(playlist) {
+export function readPlaylist(playlist) {
   const status = playlist.currentStatus;
   const media = playlist._currentMedia;
   return {
     ...status,
-    playing: media.ended ? status.playing : !media.paused,
+    playing: !media.error && (media.ended ? status.playing : !media.paused),
+    playWhenReady: media.ended || media.error ? undefined : !media.paused,
+    didAutoAdvance: cameByRunningOut(playlist, media),
     isBuffering: !media.ended && media.readyState < HAVE_FUTURE_DATA,
     isLoaded: media.readyState > 0,
     error: media.error,

@@ -1,12 +1,15 @@
 // expo-audio's playlist: the one kind of player with next and previous on the lock screen.
-// Once it plays, items are only added or removed after the current one. Any other change restarts
-// the track on iOS, and on Android shifts the index that tells which track is playing.
+// On iOS, adding or removing an item before the current one restarts the track. So there a long
+// queue is built anew at the top of a track, and elsewhere its oldest items are let go.
 import { createAudioPlaylist, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 import { SECOND_MS } from "../constants/time";
 import { withTimeLimit } from "../utils/timeLimit";
-import { statusOf } from "./playlistStatus";
+import { readPlaylist } from "./playlistStatus";
 
 const SEEK_LIMIT_MS = 2 * SECOND_MS;
+const MOST_PLAYED_ITEMS = 80;
+const CAN_TRIM = Platform.OS !== "ios";
 const LOCK_SCREEN_BUTTONS = {
   showNextTrack: true,
   showPreviousTrack: true,
@@ -41,10 +44,26 @@ function isStopped(status) {
   return !status.isLoaded && !status.isBuffering;
 }
 
+function isOverlong() {
+  return loaded.index > MOST_PLAYED_ITEMS;
+}
+
+/** iOS can report a position or a duration that is no number. */
+function toMs(seconds, otherwise) {
+  return Number.isFinite(seconds) ? Math.max(0, Math.round(seconds * SECOND_MS)) : otherwise;
+}
+
+/** Android says whether it means to play. Elsewhere that is so until it falls silent for no reason. */
+function meansToPlay(status, hasReason) {
+  loaded.meansToPlay =
+    status.playWhenReady ?? (status.playing || (loaded.meansToPlay && hasReason));
+  return Boolean(loaded.meansToPlay);
+}
+
 /** A playlist that had an error, or was stopped from outside, never plays again. */
 function canPlayOn() {
   if (!loaded || loaded.failed || loaded.finishedAt !== undefined) return false;
-  const status = statusOf(loaded.playlist);
+  const status = readPlaylist(loaded.playlist);
   return !status.error && !isStopped(status) && status.currentIndex === loaded.index;
 }
 
@@ -76,15 +95,25 @@ function replaceUpcoming(upcoming) {
   }
 }
 
+function trim() {
+  while (CAN_TRIM && isOverlong()) {
+    loaded.items.shift();
+    loaded.playlist.remove(0);
+    [loaded.first, loaded.index] = [Math.max(0, loaded.first - 1), loaded.index - 1];
+  }
+}
+
 function jumpTo(before, current) {
   replaceUpcoming([...before, current]);
   [loaded.first, loaded.index] = [loaded.index + 1, loaded.items.length - 1];
   loaded.playlist.skipTo(loaded.index);
+  trim();
 }
 
 export const speaker = {
   unload,
   seek,
+  canPlayOn,
 
   onChange(listener) {
     onChange = listener;
@@ -95,39 +124,54 @@ export const speaker = {
    * where it can be, and with it its audio focus, its lock-screen session and any resume it is owed.
    */
   async load({ before, current, positionMs }) {
-    if (canPlayOn()) jumpTo(before, current);
+    if (canPlayOn() && (CAN_TRIM || !isOverlong())) jumpTo(before, current);
     else build(before, current);
+    loaded.positionMs = positionMs;
     if (positionMs > 0) await seek(positionMs);
   },
 
-  /** Sets what follows the current track. False if playback has moved on since the last `read`. */
+  hasQueued: (ids) =>
+    loaded.items
+      .slice(loaded.index + 1)
+      .map(({ id }) => id)
+      .join() === ids.join(),
+
+  /** Sets what follows the current track, unless playback has moved on since the last `read`. */
   queueAfter(upcoming) {
-    if (loaded.playlist.currentIndex !== loaded.index) return false;
+    if (loaded.playlist.currentIndex !== loaded.index) return;
     replaceUpcoming(upcoming);
-    return true;
+    trim();
   },
 
   /** What the speaker is doing. `moved` counts the tracks it has gone on or back since last asked. */
   read() {
-    const status = statusOf(loaded.playlist);
+    const status = readPlaylist(loaded.playlist);
     const moved = status.currentIndex - loaded.index;
     loaded.index = status.currentIndex;
+    loaded.positionMs = toMs(status.currentTime, moved ? 0 : loaded.positionMs);
+    const finished = loaded.finishedAt === loaded.index;
+    const failed = Boolean(loaded.failed || status.error);
     return {
       moved,
+      // Undefined where the player does not say.
+      didRunOut: status.didAutoAdvance,
       trackId: loaded.items[loaded.index].id,
-      atQueueStart: loaded.index <= loaded.first,
-      positionMs: Math.max(0, Math.round(status.currentTime * SECOND_MS)),
-      durationMs: Math.max(0, Math.round(status.duration * SECOND_MS)),
+      // Previous needs something queued before the current track.
+      needsReload: loaded.index <= loaded.first || (!CAN_TRIM && moved > 0 && isOverlong()),
+      positionMs: loaded.positionMs,
+      durationMs: toMs(status.duration, 0),
       playing: status.playing,
+      playWhenReady: meansToPlay(status, status.isBuffering || finished || failed || moved !== 0),
+      interrupted: Boolean(status.isInterrupted),
       buffering: status.isBuffering,
       stopped: isStopped(status),
-      finished: loaded.finishedAt === loaded.index,
-      failed: Boolean(loaded.failed || status.error),
+      finished,
+      failed,
       uptimeMs: performance.now(),
     };
   },
 
-  /** May do nothing, with no error. Never call it during a call: a new mode turns speakerphone on. */
+  /** May do nothing, with no error. Resolves to `{ playWhenReady, interrupted }` as it left them. */
   async play({ withFocus }) {
     const wanted = withFocus ? "doNotMixPersistent" : "mixWithOthers";
     if (wanted !== interruptionMode) {
@@ -140,9 +184,16 @@ export const speaker = {
       interruptionMode = wanted;
     }
     loaded.playlist.play();
+    loaded.meansToPlay = true;
+    const { playWhenReady = false, isInterrupted = false } = readPlaylist(loaded.playlist);
+    return { playWhenReady, interrupted: isInterrupted };
   },
 
-  pause: () => loaded?.playlist.pause(),
+  pause() {
+    if (!loaded) return;
+    loaded.playlist.pause();
+    loaded.meansToPlay = false;
+  },
 
   /** False when nothing is queued on that side. */
   skip(direction) {

@@ -1,11 +1,15 @@
 import { DAY_MS } from "../constants/time";
 import { dateAt } from "../rules/calendar";
-import { comingOccurrences, dueAround, isOpen } from "../rules/occurrences";
-import { mayStart, unrecordedOutcomes, withOutcomes } from "../rules/outcomes";
+import { comingOccurrences, isOpen, occurrencesAround, reasonNotDue } from "../rules/occurrences";
+import { mayStart } from "../rules/outcomes";
+import { withPassedWindows } from "../rules/passedWindows";
 import { refreshHolidays } from "../storage/holidays";
 
 // Far enough ahead that a run of failed wakes does not break the chain of alarms.
 const PLAN_AHEAD_MS = 14 * DAY_MS;
+const DECIDE_WINDOWS = ["schedules", "skipDays", "holidays", "outcomes"];
+// With any of these unread, a window that has no outcome may still have played or been excused.
+const EXPLAIN_WINDOWS = [...DECIDE_WINDOWS, "openSessions", "settings"];
 
 function plannedOccurrences(now, state, offsetAt) {
   const planned = [];
@@ -20,40 +24,52 @@ function plannedOccurrences(now, state, offsetAt) {
 export function createAgenda(app) {
   const { store, device } = app;
   const { clock } = device;
-  let view = null;
+  let known = null;
 
   function isCurrent(now) {
-    const { schedules, skipDays, holidays, outcomes } = store.get();
+    const state = store.get();
     return (
-      view?.state.schedules === schedules &&
-      view.state.skipDays === skipDays &&
-      view.state.holidays === holidays &&
-      view.state.outcomes === outcomes &&
-      view.offset === clock.offsetAt(now) &&
-      view.from <= now &&
-      now < view.until
+      known !== null &&
+      DECIDE_WINDOWS.every((name) => known.state[name] === state[name]) &&
+      known.offset === clock.offsetAt(now) &&
+      known.from <= now &&
+      now < known.until
     );
   }
 
   function current(now) {
-    if (isCurrent(now)) return view;
+    if (isCurrent(now)) return known;
     const today = dateAt(now, clock.offsetAt);
-    refreshHolidays(app, today);
-    const due = dueAround(today, store.get(), clock.offsetAt);
-    const edges = due.flatMap(({ start, end }) => [start, end]).filter((edge) => edge > now);
-    view = {
-      state: store.get(),
+    if (!store.isUnread("holidays", "settings") && store.isWhole()) refreshHolidays(app, today);
+    const state = store.get();
+    const enabled = state.schedules.filter((schedule) => schedule.enabled);
+    const around = occurrencesAround(today, enabled, clock.offsetAt);
+    const edges = around.flatMap(({ start, end }) => [start, end]).filter((edge) => edge > now);
+    known = {
+      state,
       offset: clock.offsetAt(now),
       from: now,
       until: Math.min(now + DAY_MS / 4, ...edges),
-      open: due.filter((occurrence) => isOpen(occurrence, now)),
+      open: around.filter((one) => isOpen(one, now) && !reasonNotDue(one, state)),
     };
-    return view;
+    return known;
+  }
+
+  function recordPassedWindows(now, runningId) {
+    const { settings, openSessions, outcomes } = store.get();
+    const hasUnfiledSession = openSessions.some(({ id }) => id !== runningId);
+    if (hasUnfiledSession || !store.isWhole() || store.isUnread(...EXPLAIN_WINDOWS)) return;
+    const passed = withPassedWindows(now, store.get(), settings.accountedUntil, clock.offsetAt);
+    if (!passed) return;
+    store.update({
+      settings: { ...settings, accountedUntil: passed.accountedUntil },
+      ...(passed.outcomes !== outcomes && { outcomes: passed.outcomes }),
+    });
   }
 
   return {
     forget() {
-      view = null;
+      known = null;
     },
 
     /** The due occurrences that are open at `now`, by start. */
@@ -62,15 +78,16 @@ export function createAgenda(app) {
     /** The next instant at which a window opens or closes, at the latest. */
     nextChangeAfter: (now) => current(now).until,
 
+    /** Whether a window opens on this list at this very instant. */
+    opensOnList: (listId, instant) =>
+      known?.coming?.[0]?.start === instant && known.coming[0].schedule.listId === listId,
+
     /** The occurrences to wake for. Also records those that passed unplayed, so call it after sound. */
-    comingAfter(now) {
-      if (current(now).coming) return view.coming;
-      const unrecorded = unrecordedOutcomes(now, store.get(), clock.offsetAt);
-      if (unrecorded.length > 0) {
-        store.update({ outcomes: withOutcomes(store.get().outcomes, unrecorded) });
-      }
+    comingAfter(now, runningSessionId) {
+      if (current(now).coming) return known.coming;
+      recordPassedWindows(now, runningSessionId);
       current(now).coming = plannedOccurrences(now, store.get(), clock.offsetAt);
-      return view.coming;
+      return known.coming;
     },
   };
 }

@@ -1,66 +1,66 @@
 import mitt from "mitt";
+import { SIGNALS } from "../constants/signals";
 import { MINUTE_MS, SECOND_MS } from "../constants/time";
-import { nextInstantAt } from "../rules/calendar";
-import { faultsToShow } from "../storage/queries";
-import { Refusal } from "../utils/Refusal";
 import { createSerialQueue } from "../utils/serial";
 import { createAgenda } from "./agenda";
-import { historyNameFor } from "./ledger";
-import { createLineup } from "./lineup";
-import { faultNotice, sessionNotice } from "./notices";
-import { createWakePlan } from "./wakePlan";
+import { createInstantPlay } from "./instantPlay";
+import { sessionNotice } from "./notices";
+import { createSpeakerOwner } from "./speakerOwner";
+import { createUpkeep } from "./upkeep";
 
 const RETRY_AFTER_ERROR_MS = 10 * SECOND_MS;
 
-function isSameView(a, b) {
+function haveSameFields(a, b) {
   return a && b ? Object.keys(a).every((name) => a[name] === b[name]) : a === b;
 }
 
 /**
  * Every trigger (alarm, edit, timer, speaker, button) runs `reconcile`, which compares what should
- * sound now with what does and mends the difference. Runs go one at a time, and a repeat changes nothing.
- * Emits "change" after each run.
+ * sound now with what does and mends the difference. Runs go one at a time, and a repeat changes
+ * nothing. While anything plays, no run waits for storage. Emits "change" after each run.
  */
 export function createEngine({ store, device, crashReporter }) {
   const { clock, alarms, service } = device;
   const events = mitt();
   const enqueue = createSerialQueue();
-  const app = { store, device, attempt };
+  const notify = (notice) => attempt(() => device.notices.post(notice));
+  const app = { store, device, attempt, notify, requestRun };
   const agenda = createAgenda(app);
-  const lineup = createLineup(app, agenda);
-  const wakePlan = createWakePlan(device);
-  const announcedFaults = new Set();
+  const speakerOwner = createSpeakerOwner(app, agenda);
+  const upkeep = createUpkeep(app, agenda, speakerOwner);
   const reportedErrors = new Set();
-  let view = null;
+  let nowPlaying = null;
   let listed = null;
   let timer = null;
   let runQueued = false;
-  let wakeUnanswered = false;
   let tasksAwaitingRun = 0;
+
+  const playthrough = () => speakerOwner.current()?.playthrough;
 
   /** For work whose failure must not stop the sound. Each error is logged once, not at every tick. */
   async function attempt(work) {
     try {
       await work();
     } catch (error) {
-      if (reportedErrors.has(error.message)) return;
+      if (!reportedErrors.has(error.message)) crashReporter.record(error).then(requestRun);
       reportedErrors.add(error.message);
-      await crashReporter.record(error);
     }
   }
 
   function publish() {
-    const next = lineup.describe();
-    if (!isSameView(view, next)) view = next;
+    const next = speakerOwner.describe();
+    if (!haveSameFields(nowPlaying, next)) nowPlaying = next;
     events.emit("change");
   }
 
   /** The ids of the tracks to come, worked out only when asked for and when they can have changed. */
   function remaining() {
     const { schedules, tracks } = store.get();
-    if (!isSameView(listed?.basis, { view, schedules, tracks })) {
-      const trackIds = (view?.trackId && lineup.session()?.remaining()) || [];
-      listed = { basis: { view, schedules, tracks }, trackIds };
+    const basis = { nowPlaying, schedules, tracks, leaps: playthrough()?.countLeaps() };
+    if (!haveSameFields(listed?.basis, basis)) {
+      const trackIds = playthrough()?.remaining() ?? [];
+      const isSame = trackIds.join() === listed?.trackIds.join();
+      listed = { basis, trackIds: isSame ? listed.trackIds : trackIds };
     }
     return listed.trackIds;
   }
@@ -72,52 +72,27 @@ export function createEngine({ store, device, crashReporter }) {
     timer = clock.setTimeout(requestRun, Math.max(0, Math.min(ms, untilNextMinute)));
   }
 
-  async function announceFaults() {
-    for (const fault of faultsToShow(store.get())) {
-      if (announcedFaults.has(fault.id) || device.lifecycle.isOnScreen()) continue;
-      announcedFaults.add(fault.id);
-      await device.notices.post(faultNotice(fault));
-    }
-  }
-
-  async function planAhead(now) {
-    const coming = agenda.comingAfter(now);
-    // While schedules cannot be read, the alarms that were set for them are the only way back.
-    if (!store.seesAllSchedules()) return;
-    await wakePlan.update(now, coming, view);
-    if (wakeUnanswered && (!view || service.isRunning())) {
-      wakeUnanswered = false;
-      alarms.acknowledgeWake();
-    }
-  }
-
   /** Resolves to the instant for which the sound is now right. */
   async function mendSound() {
     const now = clock.now();
-    await lineup.review(now);
-    if (!lineup.session()) return now;
-    await attempt(() => service.hold(sessionNotice(store.get(), lineup.describe())));
-    return (await lineup.drive()) ? now : mendSound();
+    await speakerOwner.review(now);
+    if (!speakerOwner.current()) return now;
+    await attempt(() => service.hold(sessionNotice(store.get(), speakerOwner.describe())));
+    return (await speakerOwner.drive()) ? now : mendSound();
   }
 
   async function reconcile(action) {
-    lineup.session()?.observe();
+    speakerOwner.observe();
     if (action) {
       await action();
-      lineup.session()?.observe();
+      speakerOwner.observe();
     }
     // Planning from a later instant would lose a window that opened in between.
     const now = await mendSound();
     publish();
-
-    const session = lineup.session();
-    await attempt(() => planAhead(now));
-    await attempt(() => alarms.setPrompt(view?.state === "blocked" ? (view.endsAt ?? 0) : null));
-    const untilChange =
-      Math.min(agenda.nextChangeAfter(now), view?.endsAt ?? Infinity) - clock.now();
-    sleepFor(Math.min(untilChange, session?.nextCheckInMs(lineup.endsAt()) ?? Infinity));
-    // Read ahead, so that closing the session will not keep the next window waiting.
-    if (session) store.load(historyNameFor(session));
+    const untilUpkeep = await upkeep.afterSound(now, nowPlaying);
+    const nextChange = Math.min(agenda.nextChangeAfter(now), nowPlaying?.endsAt ?? Infinity);
+    sleepFor(Math.min(nextChange - clock.now(), speakerOwner.nextCheckInMs(), untilUpkeep));
   }
 
   function run(action) {
@@ -125,14 +100,13 @@ export function createEngine({ store, device, crashReporter }) {
       try {
         await reconcile(action);
       } catch (error) {
-        await attempt(lineup.abandon);
+        await attempt(speakerOwner.abandon);
         await attempt(() => Promise.reject(error));
         publish();
         sleepFor(RETRY_AFTER_ERROR_MS);
       }
-      if (!view) await store.settled();
-      await attempt(announceFaults);
-      if (!view && tasksAwaitingRun === 0) await attempt(service.release);
+      await attempt(upkeep.announceFaults);
+      if (!nowPlaying && tasksAwaitingRun === 0) await attempt(upkeep.letGoOfService);
     });
   }
 
@@ -143,43 +117,76 @@ export function createEngine({ store, device, crashReporter }) {
     run();
   }
 
-  /** Anything may have changed since the last run: the clock, the zone, the alarms, the storage. */
-  async function lookAfresh() {
-    await store.open();
-    agenda.forget();
-    wakePlan.forget();
-    wakeUnanswered = true;
+  /** Does `action(now)` with whatever is due already on the speaker. */
+  function runReviewed(action) {
+    return run(async () => {
+      await speakerOwner.review(clock.now());
+      await action(clock.now());
+    });
   }
 
-  function onSession(command) {
-    return (...values) => run(() => lineup.session() && command(lineup.session(), ...values));
+  /** Anything may have changed since the last run: the clock, the zone, the alarms, the storage. */
+  async function lookAfresh() {
+    const opening = store.open();
+    if (!speakerOwner.current()) await opening;
+    agenda.forget();
+    upkeep.forget();
+  }
+
+  /** Play, with or without a session: a failed window looks for its files. */
+  function startSound() {
+    playthrough()?.transport.play();
+    upkeep.lookForFilesNow();
+  }
+
+  async function meetUser() {
+    await lookAfresh();
+    if (alarms.takePromptTap()) {
+      await speakerOwner.review(clock.now());
+      startSound();
+    } else {
+      playthrough()?.transport.retryIfBlocked();
+      upkeep.lookForFilesNow();
+    }
+  }
+
+  function control(command) {
+    return (...values) => run(() => playthrough() && command(playthrough(), ...values));
   }
 
   const controls = {
-    pause: onSession(({ transport }) => transport.pause()),
-    play: onSession(({ transport }) => transport.play()),
-    next: onSession((session) => session.skip(1)),
-    previous: onSession((session) => session.skip(-1)),
-    restart: onSession((session) => session.seek(0)),
-    seek: onSession((session, positionMs) => session.seek(positionMs)),
-    stop: onSession(lineup.stop),
+    pause: control(({ transport }) => transport.pause()),
+    play: () => run(startSound),
+    next: control((own) => own.skip(1)),
+    previous: control((own) => own.skip(-1)),
+    restart: control((own) => own.seek(0, { isRestart: true })),
+    seek: control((own, positionMs) => own.seek(positionMs)),
+    seekBy: control((own, byMs) => own.seekBy(byMs)),
+    /** Goes to one of the `remaining` tracks. */
+    skipTo: control((own, trackId) => own.skipTo(trackId)),
+    /** Goes to an earlier place, such as `nowPlaying().spotBeforeJump`. */
+    goBack: control((own, spot) => own.goBack(spot)),
+    stop: control(speakerOwner.stop),
   };
 
   const onSignal = {
-    wake: () => run(lookAfresh),
-    restart: controls.restart,
-    stop: controls.stop,
-    unplugged: controls.pause,
-    taskRemoved: onSession(({ transport }) => transport.excusePause()),
+    [SIGNALS.wake]: () => run(lookAfresh),
+    [SIGNALS.restart]: controls.restart,
+    [SIGNALS.stop]: controls.stop,
+    [SIGNALS.unplugged]: controls.pause,
   };
 
   return {
     ...controls,
+    ...createInstantPlay(app, speakerOwner, runReviewed),
     events,
 
-    /** The running session, or null. The same object until something in it changes. */
-    view: () => view,
-    reading: () => lineup.session()?.reading() ?? null,
+    /** What is playing, or null. The same object until something in it changes. */
+    nowPlaying: () => nowPlaying,
+    /** With nothing playing, how the last session of this process ended, or null. */
+    lastEnding: speakerOwner.lastEnding,
+    /** `{ positionMs, durationMs }` of the current track, or null. */
+    position: () => playthrough()?.position() ?? null,
     remaining,
 
     /** Resolves after the first run. Nothing is read until this copy of the app is the only one. */
@@ -191,13 +198,11 @@ export function createEngine({ store, device, crashReporter }) {
         requestRun();
       });
       alarms.onSignal((signal) => onSignal[signal]());
-      device.lifecycle.onReturn(() =>
-        run(() => lookAfresh().then(() => lineup.session()?.transport.retryIfBlocked())),
-      );
-      return run(lookAfresh);
+      device.lifecycle.onReturn(() => run(meetUser));
+      return run(meetUser);
     },
 
-    /** The playback service's task. It stays pending, and the service with it, while a session lives. */
+    /** The playback service's task. It stays pending, and the service with it, while there is work. */
     serviceTask() {
       return new Promise((release) => {
         attempt(() => service.adopt(release));
@@ -206,18 +211,6 @@ export function createEngine({ store, device, crashReporter }) {
           tasksAwaitingRun -= 1;
           return lookAfresh();
         });
-      });
-    },
-
-    /** Instant play. `endMinute` is a wall-clock time, or null to play the list once. */
-    async playNow({ profileId, trackIds, order, endMinute }) {
-      if (!profileId) throw new Refusal("Choose a nickname.", "profileId");
-      if (trackIds.length === 0) throw new Refusal("Choose something to play.", "trackIds");
-      await run(async () => {
-        const now = clock.now();
-        const endsAt = endMinute === null ? null : nextInstantAt(endMinute, now, clock.offsetAt);
-        await lineup.review(now);
-        await lineup.startInstant({ profileId, trackIds: [...new Set(trackIds)], order, endsAt });
       });
     },
   };

@@ -10,12 +10,13 @@ function dateOf(day) {
   return day.toISOString().slice(0, 10);
 }
 
-function wallTime(instant, offsetAt) {
+/** What the wall clock shows at an instant, as milliseconds that read the same in UTC. */
+export function wallTime(instant, offsetAt) {
   return instant + offsetAt(instant) * MINUTE_MS;
 }
 
 export function dateAt(instant, offsetAt) {
-  return dateOf(dayjs.utc(wallTime(instant, offsetAt)));
+  return dateOf(new Date(wallTime(instant, offsetAt)));
 }
 
 export function msIntoDay(instant, offsetAt) {
@@ -57,7 +58,7 @@ export function weekdayBit(date) {
 }
 
 export function toIso(instant) {
-  return dayjs.utc(instant).toISOString();
+  return new Date(instant).toISOString();
 }
 
 /**

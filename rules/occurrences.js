@@ -6,7 +6,7 @@ const LONGEST_SEARCH_DAYS = 400;
 
 const holidayDates = perCollection((holidays) => new Set(holidays.map(({ date }) => date)));
 
-/** The id of a schedule's SkipDay and Outcome rows for a date. */
+/** The id of a schedule's SkipDay row for a date. */
 export function occurrenceId(scheduleId, date) {
   return `${scheduleId}/${date}`;
 }
@@ -47,18 +47,23 @@ export function reasonNotDue({ schedule, date }, { skipDays, holidays }) {
   return null;
 }
 
-/** Every due occurrence that can be open at some time of `today`, by start. */
-export function dueAround(today, state, offsetAt) {
+/** Every window of `schedules` that can be open at some time of `today`, by start. */
+export function occurrencesAround(today, schedules, offsetAt) {
   // A clock change at midnight can carry a window one date further than it usually reaches.
   return datesAround(today, -2, 1)
-    .flatMap((date) => occurrencesOn(date, state.schedules, offsetAt))
-    .filter((occurrence) => !reasonNotDue(occurrence, state))
+    .flatMap((date) => occurrencesOn(date, schedules, offsetAt))
     .sort((a, b) => a.start - b.start);
 }
 
-/** Whether `session`, which may be null, is playing this occurrence. */
-export function isSessionOf({ schedule, date }, session) {
-  return session?.scheduleId === schedule.id && session.date === date;
+/** The schedule's window that is open at `now`, whether or not it will play. */
+export function openOccurrenceOf(schedule, now, offsetAt) {
+  const around = occurrencesAround(dateAt(now, offsetAt), [schedule], offsetAt);
+  return around.find((occurrence) => isOpen(occurrence, now));
+}
+
+/** Whether a row with a `scheduleId` and a `date`, which may be null, is about this occurrence. */
+export function isAbout({ schedule, date }, row) {
+  return row?.scheduleId === schedule.id && row.date === date;
 }
 
 export function isOpen({ start, end }, now) {

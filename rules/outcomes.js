@@ -1,101 +1,80 @@
-// An Outcome row says what became of one schedule on one date. Its `result` is "played",
-// "stopped" (for instant play), "silent", "failed", "missed", "holiday" or "skipped".
-import { byId } from "../utils/rows";
-import { dateAt, datesAround } from "./calendar";
-import {
-  closingMinute,
-  isSessionOf,
-  occurrenceId,
-  occurrencesOn,
-  reasonNotDue,
-} from "./occurrences";
+// An Outcome row says what became of one occurrence. Its `result` is "played", "partly", "skipped",
+// "holiday", "silent", "failed" or "missed". Its `cause` is why most of the silence was silent:
+// "paused", "call", "late", "closed", "instant", "files", "blocked" or "edited".
+import { byId, perCollection } from "../utils/rows";
+import { closingMinute, occurrenceId } from "./occurrences";
 
 const KEPT_PER_SCHEDULE = 14;
-const MERELY_PASSED = ["missed", "holiday", "skipped"];
-const LOOK_BACK_DAYS = 8;
+const PLAYED_SHARE = 0.9;
 
-export function newOutcome(schedule, date, result, fields) {
-  return {
-    id: occurrenceId(schedule.id, date),
-    scheduleId: schedule.id,
-    date,
-    startMinute: schedule.startMinute,
-    scheduleUpdatedAt: schedule.updatedAt,
-    result,
-    ranToMinute: null,
-    paused: false,
-    ...fields,
-  };
+const latestByDate = perCollection(
+  (outcomes) => new Map(outcomes.map((row) => [occurrenceId(row.scheduleId, row.date), row])),
+);
+
+/** The fields that say which occurrence an Outcome is of. One date can have two, after an edit. */
+export function identityOf({ schedule, date }) {
+  const { id: scheduleId, startMinute } = schedule;
+  return { id: `${occurrenceId(scheduleId, date)}/${startMinute}`, scheduleId, date, startMinute };
+}
+
+export function newOutcome(occurrence, result, fields) {
+  return { ...identityOf(occurrence), result, heardMs: 0, ...fields };
+}
+
+/** The last Outcome that the occurrence's schedule has on its date. */
+export function latestOutcomeOn({ schedule, date }, outcomes) {
+  return latestByDate(outcomes).get(occurrenceId(schedule.id, date));
 }
 
 /** The occurrence's Outcome. A start that was edited to a later time is a new occurrence. */
-export function outcomeOf({ schedule, date }, outcomes) {
-  const outcome = byId(outcomes).get(occurrenceId(schedule.id, date));
-  return outcome && schedule.startMinute <= outcome.startMinute ? outcome : undefined;
+export function outcomeOf(occurrence, outcomes) {
+  const outcome = latestOutcomeOn(occurrence, outcomes);
+  return outcome && occurrence.schedule.startMinute <= outcome.startMinute ? outcome : undefined;
 }
 
 /** Whether a due occurrence still has playing to do, given what has become of it so far. */
 export function mayStart(occurrence, outcomes) {
   const outcome = outcomeOf(occurrence, outcomes);
-  if (!outcome) return true;
-  if (outcome.result === "stopped" || outcome.result === "silent") return false;
-  if (outcome.result === "failed") {
-    return outcome.scheduleUpdatedAt !== occurrence.schedule.updatedAt;
+  if (outcome?.stopped || outcome?.result === "silent") return false;
+  return closingMinute(occurrence.schedule) > (outcome?.ranToMinute ?? -1);
+}
+
+export function withSilence(outcome, cause, ms) {
+  if (!(ms > 0)) return outcome;
+  const silentMs = { ...outcome.silentMs, [cause]: (outcome.silentMs?.[cause] ?? 0) + ms };
+  return { ...outcome, silentMs };
+}
+
+/** Puts whatever is not yet accounted for, of the window's first `elapsedMs`, down to `silentFor`. */
+export function accountedTo(outcome, elapsedMs) {
+  const knownMs = Object.values(outcome.silentMs ?? {}).reduce((sum, ms) => sum + ms, 0);
+  return withSilence(outcome, outcome.silentFor, elapsedMs - outcome.heardMs - knownMs);
+}
+
+/** The outcome with the result that it has if nothing more sounds. */
+export function concluded(outcome, { isSkipped }) {
+  if (isSkipped) return { ...outcome, result: "skipped", cause: undefined };
+  if (outcome.heardMs >= PLAYED_SHARE * outcome.windowMs) {
+    return { ...outcome, result: "played", cause: undefined, silentMs: undefined };
   }
-  return outcome.ranToMinute === null || closingMinute(occurrence.schedule) > outcome.ranToMinute;
+  const { silentMs = {} } = accountedTo(outcome, outcome.windowMs);
+  const [cause] = Object.keys(silentMs).sort((a, b) => silentMs[b] - silentMs[a]);
+  const unheard = outcome.failedAt ? "failed" : "missed";
+  return { ...outcome, result: outcome.heardMs > 0 ? "partly" : unheard, cause };
 }
 
 /**
  * Adds rows, and keeps the last written of each schedule: a wrong clock makes dates no guide. Days
- * that merely passed are counted apart, so that they cannot push out the record of one that played.
+ * that merely `passed` are counted apart, so that they cannot push out the record of one that played.
  */
 export function withOutcomes(outcomes, added) {
   const counts = new Map();
   return [...outcomes.filter(({ id }) => !byId(added).has(id)), ...added]
     .reverse()
-    .filter(({ scheduleId, result }) => {
-      const group = `${scheduleId} ${MERELY_PASSED.includes(result)}`;
+    .filter(({ scheduleId, passed }) => {
+      const group = `${scheduleId} ${Boolean(passed)}`;
       counts.set(group, (counts.get(group) ?? 0) + 1);
       return counts.get(group) <= KEPT_PER_SCHEDULE;
     })
     .reverse();
-}
-
-function endedAfterLastEdit({ schedule, end }) {
-  return end > Date.parse(schedule.updatedAt);
-}
-
-/** Outcomes for windows that passed with nothing recorded, such as while the phone was off. */
-export function unrecordedOutcomes(now, state, offsetAt) {
-  const enabled = state.schedules.filter((schedule) => schedule.enabled);
-  return datesAround(dateAt(now, offsetAt), -LOOK_BACK_DAYS, 0)
-    .flatMap((date) => occurrencesOn(date, enabled, offsetAt))
-    .filter((occurrence) => occurrence.end <= now && !outcomeOf(occurrence, state.outcomes))
-    .filter(endedAfterLastEdit)
-    .map((occurrence) =>
-      newOutcome(occurrence.schedule, occurrence.date, reasonNotDue(occurrence, state) ?? "missed"),
-    );
-}
-
-/**
- * What a card says of an occurrence: the live session's state, an Outcome's result, a reason for
- * not being due, "upcoming", or "passed" when its time went by before the schedule was saved.
- */
-export function statusOf(occurrence, state, session, now) {
-  if (isSessionOf(occurrence, session)) return session.state;
-  const reason = reasonNotDue(occurrence, state);
-  if (reason === "off" || reason === "skipped") return reason;
-  const outcome = outcomeOf(occurrence, state.outcomes);
-  if (occurrence.end > now && mayStart(occurrence, state.outcomes)) return reason ?? "upcoming";
-  return outcome?.result ?? reason ?? (endedAfterLastEdit(occurrence) ? "missed" : "passed");
-}
-
-/** The result of the schedule's latest occurrence before this one, if that did not play. */
-export function lastTimeUnplayed({ schedule, date }, outcomes, session, today) {
-  if (session?.scheduleId === schedule.id) return null;
-  const latest = outcomes
-    .filter((outcome) => outcome.scheduleId === schedule.id && outcome.date <= today)
-    .reduce((newest, outcome) => (newest?.date > outcome.date ? newest : outcome), null);
-  const played = latest?.result === "played" || latest?.result === "stopped";
-  return latest && latest.date < date && !played ? latest.result : null;
 }

@@ -1,12 +1,15 @@
-// A `list` is `{ trackIds, order }` with a place in each order: `lastTrackIndex` and `positionMs`
-// for sequential, and `shuffle` for random, which is null until it is first needed.
-// `steps` count turns from the place. With `once`, the list ends after one pass.
+// A `list` is `{ trackIds, order }` with a place in each order: `lastTrackIndex`, `positionMs` and
+// the `lap` for sequential, and `shuffle` for random, which is null until it is first needed.
+// `steps` count turns from the place. With `once`, the list ends after one pass, and with
+// `loopsBack` its last track comes before its first.
 import { SECOND_MS } from "../constants/time";
 import {
   fitShuffle,
   jumpShuffle,
   moveShuffle,
   newShuffle,
+  passOverTurns,
+  roundNumber,
   shuffledTrackAt,
   turnsLeftInRound,
 } from "./shuffle";
@@ -14,22 +17,38 @@ import {
 const REWIND_MS = 10 * SECOND_MS;
 const BARELY_BEGUN_MS = 30 * SECOND_MS;
 
-export const START_OF_LIST = { lastTrackIndex: 0, positionMs: 0, shuffle: null };
+export const START_OF_LIST = {
+  lastTrackIndex: 0,
+  positionMs: 0,
+  lap: 0,
+  // False until the sequential place is heard or set. Till then, it is the top of any list.
+  begun: false,
+  shuffle: null,
+  // `{ order, positionMs, inLastSecond }` of the sound, which is behind the place after a rewind.
+  playhead: null,
+  // Counts the times that the place was set by hand, so that a session can tell.
+  revision: 0,
+  // The spot in a half-heard file that failed.
+  unfinished: null,
+  earlier: [],
+  heardSinceJumpMs: null,
+};
 
-function isRandom(list) {
+export function isRandom(list) {
   return list.order === "random";
 }
 
-export function placeFields({ lastTrackIndex, positionMs, shuffle }) {
-  return { lastTrackIndex, positionMs, shuffle };
+export function isBarelyBegun(positionMs) {
+  return positionMs < BARELY_BEGUN_MS;
 }
 
 export function resumePoint(savedMs) {
-  return savedMs < BARELY_BEGUN_MS ? 0 : savedMs - REWIND_MS;
+  return isBarelyBegun(savedMs) ? 0 : savedMs - REWIND_MS;
 }
 
+/** A position well past the duration shows only that the duration is wrong. */
 export function isInLastSecond(positionMs, durationMs) {
-  return positionMs > 0 && durationMs > 0 && durationMs - positionMs <= SECOND_MS;
+  return positionMs > 0 && durationMs > 0 && Math.abs(durationMs - positionMs) <= SECOND_MS;
 }
 
 /** The turns left before the list loops or reshuffles, the current one included. */
@@ -38,10 +57,16 @@ export function turnsLeft(list) {
   return list.shuffle ? turnsLeftInRound(list.shuffle) : list.trackIds.length;
 }
 
+/** How often the list has looped or reshuffled. */
+export function lapOf(list) {
+  if (!isRandom(list)) return list.lap;
+  return list.shuffle ? roundNumber(list.shuffle) : 0;
+}
+
 export function trackAt(list, steps) {
   if (list.once && steps >= turnsLeft(list)) return undefined;
   if (isRandom(list)) return list.shuffle ? shuffledTrackAt(list.shuffle, steps) : undefined;
-  const index = list.lastTrackIndex + steps;
+  const index = list.lastTrackIndex + steps + (list.loopsBack ? list.trackIds.length : 0);
   return index < 0 ? undefined : list.trackIds[index % list.trackIds.length];
 }
 
@@ -72,6 +97,17 @@ export function positionIn(list) {
   return isRandom(list) ? (list.shuffle?.positionMs ?? 0) : list.positionMs;
 }
 
+/** The very position at which the sound is, or stopped. */
+export function playheadIn(list) {
+  return list.playhead?.order === list.order ? list.playhead.positionMs : positionIn(list);
+}
+
+/** A spot says where a place stands, in a way that outlasts edits to its list. */
+export function spotOf(list) {
+  const { order } = list;
+  return { order, trackId: trackAt(list, 0), positionMs: positionIn(list), lap: lapOf(list) };
+}
+
 export function withPosition(list, positionMs) {
   return isRandom(list)
     ? { ...list, shuffle: { ...list.shuffle, positionMs } }
@@ -83,8 +119,16 @@ export function moveBy(list, steps, draw) {
   if (isRandom(list)) {
     return { ...list, shuffle: moveShuffle(list.shuffle, steps, list.trackIds, draw) };
   }
-  const lastTrackIndex = (list.lastTrackIndex + steps) % list.trackIds.length;
-  return { ...list, lastTrackIndex, positionMs: 0 };
+  const index = list.lastTrackIndex + steps;
+  const laps = Math.floor(index / list.trackIds.length);
+  const lastTrackIndex = index - laps * list.trackIds.length;
+  return { ...list, lastTrackIndex, positionMs: 0, lap: list.lap + laps };
+}
+
+/** As `moveBy`, over turns whose files would not play. */
+export function passOver(list, steps, draw) {
+  if (!isRandom(list)) return moveBy(list, steps, draw);
+  return { ...list, shuffle: passOverTurns(list.shuffle, steps, list.trackIds, draw) };
 }
 
 export function withShuffle(list, draw) {
@@ -95,7 +139,7 @@ export function withShuffle(list, draw) {
 export function withTracks(list, trackIds, draw) {
   const indexes = new Map(trackIds.map((id, index) => [id, index]));
   const inOrder = { ...list, order: "sequential", once: false };
-  const steps = findTurn(inOrder, 0, 1, (id) => indexes.has(id));
+  const steps = list.begun ? findTurn(inOrder, 0, 1, (id) => indexes.has(id)) : undefined;
   return {
     ...list,
     trackIds,
@@ -112,11 +156,4 @@ export function jumpTo(list, trackId, draw) {
   }
   const { shuffle } = withShuffle(list, draw);
   return { ...list, shuffle: jumpShuffle(shuffle, trackId, list.trackIds, draw) };
-}
-
-/** The list with the place of its order forgotten. */
-export function startOver(list) {
-  return isRandom(list)
-    ? { ...list, shuffle: null }
-    : { ...list, lastTrackIndex: 0, positionMs: 0 };
 }

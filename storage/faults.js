@@ -1,4 +1,6 @@
-// What the user is told when storage fails. A fault with a `key` concerns one stored value.
+// What the user is told when storage fails. A fault with a `key` concerns one stored value, and
+// can be dismissed with the button that `dismissal` names.
+import { collectionNamed } from "./collections";
 
 export const UNAVAILABLE = {
   id: "unavailable",
@@ -18,11 +20,28 @@ export const UNSAVED = {
   message: "The phone's storage may be full. Playback goes on. Free some space to keep your place.",
 };
 
-export function unreadFault(key, label) {
-  return {
-    id: `unread:${key}`,
-    key,
-    title: `Couldn't read your ${label}`,
-    message: "That part starts empty. The saved copy is kept, and comes back if it can be read.",
-  };
+const WORDS = {
+  unread: {
+    lead: "Couldn't read your",
+    message:
+      "That part shows as empty, and can't be changed for now. The saved copy is kept, and the app keeps trying it.",
+    dismissal: "Go on without it",
+  },
+  damaged: {
+    lead: "Couldn't read your",
+    message: "The saved copy is damaged, so that part starts empty. The copy is kept.",
+    dismissal: "Dismiss",
+  },
+  badRows: {
+    lead: "Couldn't read part of your",
+    message: "The rest is as it was. The damaged part is kept aside.",
+    dismissal: "Dismiss",
+  },
+};
+
+/** `failure` is "unread", "damaged" or "badRows", and `name` is the collection's. */
+export function valueFault({ key, failure }, name) {
+  const { lead, ...words } = WORDS[failure];
+  const title = `${lead} ${collectionNamed(name).label}`;
+  return { id: `${failure}:${key}`, key, name, failure, title, ...words };
 }

@@ -3,7 +3,7 @@ import { nicknameProblem, tidyName } from "../rules/names";
 import { Refusal } from "../utils/Refusal";
 import { byId, newId, patchRow, upsertRow } from "../utils/rows";
 import { activeProfiles } from "./queries";
-import { withoutSchedules } from "./scheduleEdits";
+import { removeSchedules } from "./scheduleEdits";
 
 /** Adds a nickname, or edits the one with `draft.id`. Resolves to its id. */
 export async function saveProfile({ store, device }, draft) {
@@ -28,8 +28,10 @@ export async function saveProfile({ store, device }, draft) {
 
 /** Removes a nickname's schedules. Its row stays, marked deleted, to label its history. */
 export function deleteProfile({ store, device }, id) {
-  return store.commit((state) => ({
-    profiles: patchRow(state.profiles, id, { deletedAt: toIso(device.clock.now()) }),
-    ...withoutSchedules(state, (schedule) => schedule.profileId === id),
-  }));
+  const deletedAt = toIso(device.clock.now());
+  return removeSchedules(
+    store,
+    (schedule) => schedule.profileId === id,
+    ({ profiles }) => ({ profiles: patchRow(profiles, id, { deletedAt }) }),
+  );
 }

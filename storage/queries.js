@@ -1,8 +1,8 @@
 // Read-only views of the store's state, shared by the engine and the screens.
 import { monthBefore, monthOf } from "../rules/calendar";
-import { trackAt, withPosition } from "../rules/place";
 import { byId, perCollection } from "../utils/rows";
 import { sessionsIn } from "./collections";
+import { trackIdsInList } from "./lists";
 
 const DEFAULT_SETTINGS = {
   holidayRegion: null,
@@ -12,11 +12,9 @@ const DEFAULT_SETTINGS = {
   adsConsent: false,
   batteryNoticeSeen: false,
   permissionsAsked: false,
-  dismissedKeys: [],
 };
 
 const withDefaults = perCollection((settings) => ({ ...DEFAULT_SETTINGS, ...settings }));
-const listCache = perCollection(() => new Map());
 
 export const activeProfiles = perCollection((profiles) => profiles.filter((row) => !row.deletedAt));
 
@@ -24,41 +22,15 @@ export function settingsOf(state) {
   return withDefaults(state.settings);
 }
 
-export function faultsToShow(state) {
-  return state.faults.filter(({ key }) => !settingsOf(state).dismissedKeys.includes(key));
+export function trackIdsOf(state, scheduleId) {
+  return trackIdsInList(state, byId(state.schedules).get(scheduleId)?.listId);
 }
 
-export function trackIdsOf({ scheduleTracks }, scheduleId) {
-  const lists = listCache(scheduleTracks);
-  if (!lists.has(scheduleId)) {
-    const entries = scheduleTracks.filter((entry) => entry.scheduleId === scheduleId);
-    entries.sort((a, b) => a.position - b.position);
-    lists.set(
-      scheduleId,
-      entries.map((entry) => entry.trackId),
-    );
-  }
-  return lists.get(scheduleId);
-}
-
-/** A schedule as a list with its place, in the form that rules/place.js takes. */
-export function listOf(state, schedule) {
-  return { ...schedule, trackIds: trackIdsOf(state, schedule.id) };
-}
-
-/** As `listOf`, with the position of the last 5-second save while the schedule is playing. */
-export function liveListOf(state, schedule) {
-  const list = listOf(state, schedule);
-  const place = state.live?.session.scheduleId === schedule.id && state.live.place;
-  const current = place && place.order === list.order && place.trackId === trackAt(list, 0);
-  return current && place.revision === list.placeRevision
-    ? withPosition(list, place.positionMs)
-    : list;
-}
-
-/** What `rules/shuffle.js` needs to draw a round. */
-export function drawFor(state, random) {
-  return { random, isMissing: (id) => byId(state.tracks).get(id)?.missing ?? false };
+/** The other schedules that share a schedule's list, order and place. */
+export function sharersOf(state, schedule) {
+  return state.schedules.filter(
+    ({ id, listId }) => listId === schedule.listId && id !== schedule.id,
+  );
 }
 
 export function nicknameOf(state, profileId) {

@@ -1,54 +1,15 @@
 import { LIMITS } from "../constants/limits";
-import { MONDAY_TO_FRIDAY, WEEKDAY_NAMES } from "../constants/time";
+import { WEEKDAY_NAMES } from "../constants/time";
 import { toIso } from "../rules/calendar";
 import { findClash } from "../rules/clashes";
 import { lengthProblem, tidyName } from "../rules/names";
-import { jumpTo, placeFields, START_OF_LIST, startOver, withTracks } from "../rules/place";
 import { formatTimeRange } from "../utils/format";
 import { Refusal } from "../utils/Refusal";
 import { byId, newId, upsertRow } from "../utils/rows";
-import { activeProfiles, drawFor, listOf, nicknameOf, trackIdsOf } from "./queries";
-
-export const START_OVER = "startOver";
-
-const DEFAULT_FIELDS = {
-  profileId: null,
-  name: "",
-  startMinute: 7 * 60,
-  endMinute: 7 * 60 + 20,
-  weekdays: MONDAY_TO_FRIDAY,
-  skipHolidays: false,
-  order: "sequential",
-  playInSilent: true,
-  enabled: true,
-};
-
-function editableFields(source) {
-  return Object.fromEntries(Object.keys(DEFAULT_FIELDS).map((name) => [name, source[name]]));
-}
-
-/**
- * What the editor holds for a schedule, or for a new one. `newPlace` is null to leave the place
- * alone, START_OVER, or the id of the track to play next.
- */
-export function draftOf(state, scheduleId) {
-  const schedule = byId(state.schedules).get(scheduleId);
-  return {
-    ...editableFields(schedule ?? DEFAULT_FIELDS),
-    id: schedule?.id,
-    trackIds: schedule ? trackIdsOf(state, scheduleId) : [],
-    newPlace: null,
-  };
-}
-
-/** The list and place that saving `draft` gives, starting from the `stored` list, if any. */
-export function listAfterEdit(stored, draft, draw) {
-  const trackIds = [...new Set(draft.trackIds)];
-  const before = stored ?? { ...START_OF_LIST, trackIds };
-  const list = withTracks({ ...before, order: draft.order }, trackIds, draw);
-  if (draft.newPlace === START_OVER) return startOver(list);
-  return trackIds.includes(draft.newPlace) ? jumpTo(list, draft.newPlace, draw) : list;
-}
+import { loadLists, moveContext, placeChanges, trackIdsInList, withoutLists } from "./lists";
+import { keepingOpenOccurrence } from "./occurrenceEdits";
+import { activeProfiles, nicknameOf, sharersOf } from "./queries";
+import { editableFields, listAfterEdit, schedulesBehind } from "./scheduleDrafts";
 
 function refuseIncomplete(state, draft) {
   const problems = {
@@ -74,8 +35,11 @@ function refuseClash(state, schedule, clock) {
   );
 }
 
-function withEntries(state, scheduleId, trackIds) {
-  const others = state.scheduleTracks.filter((entry) => entry.scheduleId !== scheduleId);
+/** The changes that give a list its tracks, and forget the `leftIds`. */
+function entryChanges(state, listId, trackIds, leftIds) {
+  if (leftIds.length === 0 && trackIds.join() === trackIdsInList(state, listId).join()) return {};
+  const changes = withoutLists(state, leftIds);
+  const others = changes.scheduleTracks.filter((entry) => entry.listId !== listId);
   if (others.length + trackIds.length > LIMITS.listEntries) {
     throw new Refusal(
       `All schedules together hold at most ${LIMITS.listEntries} tracks. ` +
@@ -84,41 +48,44 @@ function withEntries(state, scheduleId, trackIds) {
     );
   }
   const entries = trackIds.map((trackId, position) => ({
-    id: scheduleId + trackId,
-    scheduleId,
+    id: listId + trackId,
+    listId,
     trackId,
     position,
   }));
-  return [...others, ...entries];
+  return { ...changes, scheduleTracks: [...others, ...entries] };
 }
 
 /** The editor's Save. Resolves to the schedule's id. */
 export async function saveSchedule({ store, device }, draft) {
-  const id = draft.id ?? newId(device.random);
+  const { clock, random } = device;
+  const [id, newListId, now] = [draft.id ?? newId(random), newId(random), clock.now()];
+  const behind = Object.values(schedulesBehind(store.get(), draft));
+  await loadLists(store, newListId, ...behind.map((schedule) => schedule?.listId));
   await store.commit((state) => {
     refuseIncomplete(state, draft);
-    const stored = byId(state.schedules).get(id);
+    const { stored, partner } = schedulesBehind(state, draft);
     if (!stored && state.schedules.length >= LIMITS.schedules) {
       throw new Refusal(`The app holds at most ${LIMITS.schedules} schedules. Delete one first.`);
     }
-    const list = listAfterEdit(
-      stored && listOf(state, stored),
-      draft,
-      drawFor(state, device.random),
-    );
-    const schedule = {
-      id,
-      ...editableFields(draft),
-      name: tidyName(draft.name),
-      ...placeFields(list),
-      // Tells a playing session that the place was set by hand, even to the same track.
-      placeRevision: (stored?.placeRevision ?? 0) + (draft.newPlace ? 1 : 0),
-      updatedAt: toIso(device.clock.now()),
-    };
-    refuseClash(state, schedule, device.clock);
+    const ownListId = stored && sharersOf(state, stored).length === 0 ? stored.listId : null;
+    const listId = partner?.listId ?? ownListId ?? newListId;
+    const list = listAfterEdit(state, draft, moveContext(state, now, random));
+    const name = tidyName(draft.name);
+    const schedule = { id, ...editableFields(draft), name, listId, updatedAt: toIso(now) };
+    refuseClash(state, schedule, clock);
     return {
-      schedules: upsertRow(state.schedules, schedule),
-      scheduleTracks: withEntries(state, id, list.trackIds),
+      schedules: upsertRow(state.schedules, schedule).map((row) =>
+        row.listId === listId ? { ...row, order: draft.order } : row,
+      ),
+      ...entryChanges(
+        state,
+        listId,
+        list.trackIds,
+        ownListId && ownListId !== listId ? [ownListId] : [],
+      ),
+      ...placeChanges(state, listId, list),
+      ...(stored && keepingOpenOccurrence(state, [stored, schedule], now, clock.offsetAt)),
     };
   });
   return id;
@@ -134,18 +101,35 @@ export function setScheduleEnabled({ store, device }, id, enabled) {
   });
 }
 
-/** The changes that remove the schedules for which `isRemoved` holds, and their rows elsewhere. */
-export function withoutSchedules(state, isRemoved) {
-  const removed = byId(state.schedules.filter(isRemoved));
-  const kept = (rows) => rows.filter(({ scheduleId }) => !removed.has(scheduleId));
-  return {
-    schedules: state.schedules.filter(({ id }) => !removed.has(id)),
-    scheduleTracks: kept(state.scheduleTracks),
-    skipDays: kept(state.skipDays),
-    outcomes: kept(state.outcomes),
-  };
+/**
+ * Removes the schedules for which `isRemoved` holds, with their rows elsewhere and the lists that
+ * no other schedule shares. `alsoChange(state)` gives changes to store along with that.
+ */
+export async function removeSchedules(store, isRemoved, alsoChange = () => ({})) {
+  await loadLists(
+    store,
+    ...store
+      .get()
+      .schedules.filter(isRemoved)
+      .map(({ listId }) => listId),
+  );
+  await store.commit((state) => {
+    const removed = state.schedules.filter(isRemoved);
+    const schedules = state.schedules.filter((schedule) => !isRemoved(schedule));
+    const kept = (rows) => rows.filter(({ scheduleId }) => !byId(removed).has(scheduleId));
+    const leftIds = removed
+      .map(({ listId }) => listId)
+      .filter((listId) => !schedules.some((schedule) => schedule.listId === listId));
+    return {
+      schedules,
+      skipDays: kept(state.skipDays),
+      outcomes: kept(state.outcomes),
+      ...withoutLists(state, leftIds),
+      ...alsoChange(state),
+    };
+  });
 }
 
 export function deleteSchedule({ store }, id) {
-  return store.commit((state) => withoutSchedules(state, (schedule) => schedule.id === id));
+  return removeSchedules(store, (schedule) => schedule.id === id);
 }

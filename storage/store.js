@@ -1,41 +1,35 @@
 import mitt from "mitt";
-import { LIMITS } from "../constants/limits";
 import { Refusal } from "../utils/Refusal";
 import { createSerialQueue } from "../utils/serial";
-import { collectionNamed, CORE, FORMAT_VERSION } from "./collections";
-import { NEWER_FORMAT, UNAVAILABLE, UNSAVED, unreadFault } from "./faults";
-import { pairsFor, readChain } from "./keyChain";
+import { readablePart, refuseUnreadable } from "./admission";
+import { collectionNamed, CORE } from "./collections";
+import { UNAVAILABLE, UNSAVED } from "./faults";
+import { giveUpOldValue, migrate } from "./migrations/migrate";
+import { createStoredCollections } from "./storedCollections";
+import { createStoredValues } from "./storedValues";
 
-const NEEDED_TO_PLAY = ["tracks", "schedules", "scheduleTracks"];
-
-function emptyCore() {
-  return Object.fromEntries(Object.entries(CORE).map(([name, { empty }]) => [name, empty]));
-}
-
-function serialise(name, value) {
-  const text = JSON.stringify(value);
-  const mayBeTooLarge = text.length * 3 > LIMITS.valueBytes;
-  if (mayBeTooLarge && new TextEncoder().encode(text).length > LIMITS.valueBytes) {
-    const { label } = collectionNamed(name);
-    throw new Refusal(`Not saved: the ${label} would pass the limit of 1.9 MB. Remove some first.`);
-  }
-  return text;
-}
+const CORE_NAMES = Object.keys(CORE);
 
 /**
- * The collections in memory, as one immutable state, kept in step with `keyValue`.
- * Emits "change" for every new state, and "edit" after a user's change was stored.
+ * The collections in memory, as one immutable state, kept in step with `keyValue`. Reads never
+ * queue behind writes. Emits "change" for every new state, and "edit" when a user's change was
+ * stored or an unread value came back.
  */
-export function createStore(keyValue) {
+export function createStore(keyValue, clock) {
   const events = mitt();
-  const enqueue = createSerialQueue();
-  const chains = new Map();
+  const [enqueueRead, enqueueWrite] = [createSerialQueue(), createSerialQueue()];
+  const storedValues = createStoredValues(keyValue);
+  const stored = createStoredCollections(storedValues, () => state.settings.dismissedKeys ?? []);
   const unwritten = new Set();
-  let state = { ...emptyCore(), faults: [] };
-  let storedKeys = [];
+  let state = {
+    ...Object.fromEntries(CORE_NAMES.map((name) => [name, CORE[name].empty])),
+    faults: [],
+  };
   let closedBy = UNAVAILABLE;
-  let writeFailed = false;
-  let flushQueued = false;
+  let writing = "done";
+  let isSaveQueued = false;
+
+  const valuesOf = (names) => Object.fromEntries(names.map((name) => [name, state[name]]));
 
   function publish(changes) {
     state = { ...state, ...changes };
@@ -43,100 +37,132 @@ export function createStore(keyValue) {
   }
 
   function publishFaults() {
-    const unread = [...chains].flatMap(([name, chain]) =>
-      chain.unreadKeys.map((key) => unreadFault(key, collectionNamed(name).label)),
-    );
-    const faults = closedBy ? [closedBy] : [...unread, ...(writeFailed ? [UNSAVED] : [])];
+    const faults = closedBy
+      ? [closedBy]
+      : [...stored.faults(), ...(writing === "failed" ? [UNSAVED] : [])];
     const ids = (list) => list.map(({ id }) => id).join();
     if (ids(faults) !== ids(state.faults)) publish({ faults });
   }
 
-  async function read(names) {
-    const changes = {};
-    await Promise.all(
-      names.map(async (name) => {
-        const collection = collectionNamed(name);
-        const { value, ...chain } = await readChain(keyValue, storedKeys, collection);
-        if (chains.has(name) && chains.get(name).unreadKeys.length <= chain.unreadKeys.length)
-          return;
-        chains.set(name, chain);
-        changes[name] = value;
-      }),
-    );
-    for (const name of Object.keys(changes).filter((changed) => unwritten.has(changed))) {
-      changes[name] = collectionNamed(name).merge(changes[name], state[name]);
-    }
-    return changes;
-  }
-
-  async function readWhatIsLacking() {
-    const lacking = [...new Set([...Object.keys(CORE), ...Object.keys(state)])].filter(
-      (name) => name !== "faults" && chains.get(name)?.unreadKeys.length !== 0,
-    );
-    if (lacking.length === 0 || closedBy === NEWER_FORMAT) return;
-    try {
-      storedKeys = await keyValue.getAllKeys();
-    } catch {
-      return;
-    }
-    const changes = await read(lacking);
-    closedBy = changes.format?.version > FORMAT_VERSION ? NEWER_FORMAT : null;
-    if (!closedBy) publish(changes);
-  }
-
-  /** Stores `changes` and everything still unwritten in one transaction. */
-  async function write(changes) {
-    if (closedBy) throw new Refusal(`Not saved. ${closedBy.message}`);
-    const pending = [...unwritten];
-    const values = {
-      ...Object.fromEntries(pending.map((name) => [name, state[name]])),
-      ...changes,
-    };
-    if (!state.format) values.format = { version: FORMAT_VERSION };
-    const pairs = Object.entries(values).flatMap(([name, value]) =>
-      pairsFor(chains.get(name), collectionNamed(name), serialise(name, value)),
-    );
-    unwritten.clear();
-    try {
-      await keyValue.multiSet(pairs);
-    } catch (error) {
-      for (const name of pending) unwritten.add(name);
-      throw new Refusal(`Not saved: the phone's storage may be full (${error.message}).`);
-    }
-    for (const name of Object.keys(values)) {
-      Object.assign(chains.get(name), { mergedKeys: [], newestUnread: false });
-    }
-    if (values.format) publish({ format: values.format });
-    writeFailed = false;
-  }
-
-  async function flush() {
-    flushQueued = false;
-    if (unwritten.size === 0) return;
-    await write({}).catch(() => {
-      writeFailed = true;
+  /** What was changed before its collection was read goes on top. */
+  function takeRead(entries) {
+    const merged = entries.map(([name, value]) => {
+      const { merge, empty } = collectionNamed(name);
+      return [name, [undefined, empty].includes(state[name]) ? value : merge(value, state[name])];
     });
+    publish(Object.fromEntries(merged));
+  }
+
+  async function load(...names) {
+    if (names.every(stored.isLoaded)) return;
+    await enqueueRead(async () => {
+      const lacking = names.filter((name) => !stored.isLoaded(name));
+      if (closedBy) takeRead(lacking.map((name) => [name, collectionNamed(name).empty]));
+      else await stored.read(lacking, takeRead);
+      publishFaults();
+    });
+  }
+
+  /** A collection can be changed before it is read, but not written. */
+  async function loadUnwritten() {
+    while (![...unwritten].every(stored.isLoaded)) await load(...unwritten);
+  }
+
+  async function open() {
+    if (closedBy) {
+      const { fault, hasMigrated } = await migrate(storedValues, clock);
+      if (!fault) await stored.read(CORE_NAMES, takeRead);
+      closedBy = fault;
+      if (hasMigrated) update({ settings: state.settings });
+      if (!fault) events.emit("edit");
+    } else {
+      await stored.readUnread((entries) => {
+        takeRead(entries);
+        events.emit("edit");
+      });
+    }
     publishFaults();
   }
 
-  /** For the engine: takes effect at once and is written behind, so a slow or full disk is not heard. */
-  function update(changes) {
-    for (const name of Object.keys(changes)) unwritten.add(name);
-    publish(changes);
-    if (!flushQueued) enqueue(flush);
-    flushQueued = true;
+  function refuseIfUnread(...names) {
+    if (closedBy) throw new Refusal(`Not saved. ${closedBy.title}. ${closedBy.message}`);
+    // Settings merge field by field, so one can be set without the rest.
+    const name = names.find((one) => one !== "settings" && stored.isUnread(one));
+    if (!name) return;
+    const { label } = collectionNamed(name);
+    throw new Refusal(
+      `Not saved: the app can't read your ${label} just now. See the notice on Home.`,
+    );
   }
 
-  /** For edits: `change(state)` is shown only once it is stored. Rejects with a Refusal. */
-  function commit(change) {
-    return enqueue(async () => {
-      const before = state;
-      const changes = change(before);
+  /** Stores `changes`, and with them the unwritten collections in `pending`, in one transaction. */
+  async function write(changes, pending = [...unwritten]) {
+    const values = { ...valuesOf(pending), ...changes };
+    for (const name of pending) unwritten.delete(name);
+    try {
+      await stored.write(Object.entries(values));
+    } catch (error) {
+      for (const name of pending) unwritten.add(name);
+      throw error;
+    }
+  }
+
+  async function writeUnwritten(isDue) {
+    if (closedBy || ![...unwritten].some(isDue)) return;
+    if (writing === "done") writing = "underWay";
+    try {
+      await loadUnwritten();
+      await write({}, [...unwritten].filter(isDue));
+      writing = "done";
+    } catch {
+      writing = "failed";
+    }
+    publishFaults();
+  }
+
+  function save() {
+    if (isSaveQueued) return;
+    isSaveQueued = true;
+    enqueueWrite(() => {
+      isSaveQueued = false;
+      return writeUnwritten((name) => !collectionNamed(name).waitsForQuiet);
+    });
+  }
+
+  function stage(changes) {
+    const readable = {};
+    for (const name in changes) {
+      readable[name] = readablePart(name, changes[name], state[name]);
+      unwritten.add(name);
+    }
+    publish(readable);
+  }
+
+  function update(changes) {
+    stage(changes);
+    save();
+  }
+
+  /** An edit must draw no conclusion from a collection that it has not seen. */
+  function changesBy(change) {
+    const guarded = new Proxy(state, { get: (all, name) => refuseIfUnread(name) ?? all[name] });
+    const changes = change(guarded);
+    refuseIfUnread(...Object.keys(changes));
+    return changes;
+  }
+
+  function commitUnguarded(change) {
+    return enqueueWrite(async () => {
+      refuseIfUnread();
+      await loadUnwritten();
+      const [before, changes] = [state, change()];
+      for (const name in changes) refuseUnreadable(name, changes[name], before[name]);
       await write(changes);
       // The engine may have moved a place while the write was under way.
-      const overtaken = Object.keys(changes).some((name) => state[name] !== before[name]);
-      if (overtaken) update(change(state));
-      else publish(changes);
+      const names = Object.keys(changes);
+      if (names.every((name) => state[name] === before[name])) publish(changes);
+      else update({ ...valuesOf(names), ...change() });
+      writing = "done";
       publishFaults();
       events.emit("edit");
     });
@@ -145,34 +171,49 @@ export function createStore(keyValue) {
   return {
     events,
     get: () => state,
-    update,
-    commit,
 
     /** Reads the core collections; called again, it tries whatever could not be read before. */
-    open: () => enqueue(() => readWhatIsLacking().then(publishFaults)),
+    open: () => enqueueRead(open),
 
-    /** Brings a month of history or the crash log into the state. */
-    async load(name) {
-      if (name in state) return;
-      await enqueue(async () => {
-        if (name in state) return;
-        publish(closedBy ? { [name]: collectionNamed(name).empty } : await read([name]));
-        publishFaults();
-      });
-    },
+    /** Brings collections that are read on demand into the state. */
+    load,
+    isLoaded: (...names) => names.every(stored.isLoaded),
 
-    /** Resolves when everything so far was written, or was tried and failed. */
-    settled: () => enqueue(flush),
+    /** False while these collections may hold something that the store cannot see. */
+    isWhole: (...names) => !closedBy && names.every(stored.isWhole),
+    isUnread: (...names) => names.some(stored.isUnread),
 
     /** For work that must not begin while one of these collections could not be read. */
-    refuseIfUnread(...names) {
-      const unread = names.find((name) => closedBy || chains.get(name).newestUnread);
-      if (!unread) return;
-      throw new Refusal(`Not saved: your ${collectionNamed(unread).label} could not be read.`);
+    refuseIfUnread,
+
+    /** For edits: `change(state)` is shown only once it is stored. Rejects with a Refusal. */
+    commit: (change) => commitUnguarded(() => changesBy(change)),
+
+    /** For the engine: takes effect at once and is written behind, so a slow or full disk is not heard. */
+    update,
+
+    /** As `update`, but written only with the next `save` or other write. */
+    stage,
+    save,
+
+    /** Resolves when everything so far was written, or was tried and failed. */
+    settled: () => enqueueWrite(() => writeUnwritten(() => true)),
+
+    /** "saved", "saving" or "failing". */
+    saveState() {
+      if (closedBy || (unwritten.size === 0 && writing === "done")) return "saved";
+      return writing === "failed" ? "failing" : "saving";
     },
 
-    /** False while schedules may exist that the store cannot see. */
-    seesAllSchedules: () =>
-      !closedBy && NEEDED_TO_PLAY.every((name) => !chains.get(name).newestUnread),
+    /** Hides a fault about one value. Its collection goes on without that value, which is kept. */
+    async dismissFault({ key, name }) {
+      if (closedBy) return giveUpOldValue(storedValues, key).then(() => enqueueRead(open));
+      await load(name);
+      const dismissedKeys = () => [...(state.settings.dismissedKeys ?? []), key];
+      return commitUnguarded(() => ({
+        [name]: state[name],
+        settings: { ...state.settings, dismissedKeys: dismissedKeys() },
+      }));
+    },
   };
 }

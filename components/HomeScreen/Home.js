@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useApp } from "../../context/AppContext";
 import { useNicknameFilter } from "../../hooks/shared/useNicknameFilter";
-import { useMinute, useSession } from "../../hooks/shared/usePlayback";
+import { useMinute, useNowPlaying } from "../../hooks/shared/usePlayback";
 import { useStored } from "../../hooks/shared/useStored";
 import { useToday } from "../../hooks/shared/useToday";
 import { addDays } from "../../rules/calendar";
@@ -24,14 +24,14 @@ import StorageNotices from "../shared/StorageNotices";
 export default function Home() {
   const { clock } = useApp().device;
   const navigation = useNavigation();
-  const [state, session, now, today] = [useStored(), useSession(), useMinute(), useToday()];
+  const [state, nowPlaying, now, today] = [useStored(), useNowPlaying(), useMinute(), useToday()];
   const enabled = useNicknameFilter().schedules.filter((schedule) => schedule.enabled);
   const occurrences = [
     ...occurrencesOn(addDays(today, -1), enabled, clock.offsetAt).filter(({ end }) => end > now),
     ...occurrencesOn(today, enabled, clock.offsetAt),
   ];
 
-  if (activeProfiles(state.profiles).length === 0 && !session) {
+  if (activeProfiles(state.profiles).length === 0 && !nowPlaying) {
     return (
       <Page scrolls>
         <StorageNotices />
@@ -58,7 +58,7 @@ export default function Home() {
   }
 
   return (
-    <Page footer={session && <MiniPlayer session={session} />}>
+    <Page footer={nowPlaying && <MiniPlayer nowPlaying={nowPlaying} />}>
       <CardList
         items={occurrences}
         keyOf={({ schedule, date }) => schedule.id + date}

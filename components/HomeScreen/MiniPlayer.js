@@ -9,14 +9,14 @@ import RowCard from "../../ui/RowCard";
 import PlayPauseButton from "../shared/PlayPauseButton";
 import TrackProgress from "./TrackProgress";
 
-export default function MiniPlayer({ session }) {
+export default function MiniPlayer({ nowPlaying }) {
   const navigation = useNavigation();
   const state = useStored();
-  const { title, group } = session.trackId
-    ? labelsOf(state, session.trackId)
-    : { title: { text: session.label } };
-  const { label, tone } = STATUSES[session.state];
-  const subtitle = `${nicknameOf(state, session.profileId)} · ${label}`;
+  const { title, group } = nowPlaying.trackId
+    ? labelsOf(state, nowPlaying.trackId)
+    : { title: { text: nowPlaying.label } };
+  const { label, tone } = STATUSES[nowPlaying.state];
+  const subtitle = `${nicknameOf(state, nowPlaying.profileId)} · ${label}`;
   return (
     <RowCard
       tone={tone}
@@ -28,7 +28,7 @@ export default function MiniPlayer({ session }) {
       onPress={() => navigation.navigate("Player")}
       trailing={
         <View style={styles.button}>
-          <PlayPauseButton session={session} disc={TOUCH_SIZE} />
+          <PlayPauseButton nowPlaying={nowPlaying} disc={TOUCH_SIZE} />
         </View>
       }
     >

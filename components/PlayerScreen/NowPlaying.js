@@ -15,20 +15,24 @@ const HOLD_UPS = {
   blocked: "Tap to play",
 };
 
-export default function NowPlaying({ session }) {
+export default function NowPlaying({ nowPlaying }) {
   const { clock } = useApp().device;
   const state = useStored();
-  const until = session.endsAt
-    ? `Until ${formatTimeOfDay(minuteAt(session.endsAt, clock.offsetAt), clock.uses24Hours())}`
+  const until = nowPlaying.endsAt
+    ? `Until ${formatTimeOfDay(minuteAt(nowPlaying.endsAt, clock.offsetAt), clock.uses24Hours())}`
     : "Until the list ends";
 
   return (
     <Stack gap="tight">
-      <Lettering centred>{`${session.label} · ${nicknameOf(state, session.profileId)}`}</Lettering>
-      <Lettering centred>{[until, HOLD_UPS[session.state]].filter(Boolean).join(" · ")}</Lettering>
+      <Lettering
+        centred
+      >{`${nowPlaying.label} · ${nicknameOf(state, nowPlaying.profileId)}`}</Lettering>
+      <Lettering centred>
+        {[until, HOLD_UPS[nowPlaying.state]].filter(Boolean).join(" · ")}
+      </Lettering>
       <Stack gap="tight" style={styles.title}>
-        {session.trackId ? (
-          <TrackName trackId={session.trackId} kind="heading" centred />
+        {nowPlaying.trackId ? (
+          <TrackName trackId={nowPlaying.trackId} kind="heading" centred />
         ) : (
           <Lettering kind="heading" centred>
             Looking for a track

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useApp } from "../../context/AppContext";
 import { useEmitted } from "../../hooks/shared/useEmitted";
-import { useSession } from "../../hooks/shared/usePlayback";
+import { useNowPlaying } from "../../hooks/shared/usePlayback";
 import ActionButton from "../../ui/ActionButton";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
@@ -15,10 +15,10 @@ import SeekBar from "./SeekBar";
 export default function Player() {
   const { engine } = useApp();
   const navigation = useNavigation();
-  const session = useSession();
+  const nowPlaying = useNowPlaying();
   const remaining = useEmitted(engine.events, engine.remaining);
 
-  if (!session) {
+  if (!nowPlaying) {
     return (
       <EmptyState icon="musical-notes-outline" title="Nothing is playing">
         <ActionButton kind="main" onPress={() => navigation.popToTop()}>
@@ -35,9 +35,9 @@ export default function Player() {
         renderRow={(id) => <TrackCard trackId={id} icon="musical-note-outline" />}
         header={
           <>
-            <NowPlaying session={session} />
+            <NowPlaying nowPlaying={nowPlaying} />
             <SeekBar />
-            <PlayerControls session={session} />
+            <PlayerControls nowPlaying={nowPlaying} />
             <Lettering kind="heading">
               {remaining.length > 0 ? "Up next" : "This is the last track"}
             </Lettering>

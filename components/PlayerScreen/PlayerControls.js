@@ -8,7 +8,7 @@ import GlyphButton from "../../ui/GlyphButton";
 import Stack from "../../ui/Stack";
 import PlayPauseButton from "../shared/PlayPauseButton";
 
-export default function PlayerControls({ session }) {
+export default function PlayerControls({ nowPlaying }) {
   const { engine } = useApp();
   return (
     <Stack gap="large" style={styles.controls}>
@@ -19,7 +19,7 @@ export default function PlayerControls({ session }) {
           label="Previous track"
           onPress={() => engine.previous()}
         />
-        <PlayPauseButton disc={88} session={session} />
+        <PlayPauseButton disc={88} nowPlaying={nowPlaying} />
         <GlyphButton
           disc={64}
           icon="play-skip-forward"
@@ -32,7 +32,7 @@ export default function PlayerControls({ session }) {
           Restart
         </ActionButton>
         <ActionButton icon="stop-outline" onPress={() => engine.stop()}>
-          {stopLabel(session.kind)}
+          {stopLabel(nowPlaying.kind)}
         </ActionButton>
       </ButtonRow>
     </Stack>

@@ -63,7 +63,7 @@ export default function ScheduleFields({ editor, track }) {
         )}
         <ToggleRow label="Enabled" value={draft.enabled} onChange={set("enabled")} />
       </Stack>
-      {draft.trackIds.length > 0 && <NextUp draft={draft} onChange={set("newPlace")} />}
+      {draft.trackIds.length > 0 && <NextUp draft={draft} onChange={set("placeMoves")} />}
     </Stack>
   );
 }

@@ -48,7 +48,10 @@ export default function TrackActions({ trackId, trackIds, onChange, onClose }) {
         {`${isGroup ? `Tracks ${first} to ${last}` : `Track ${first}`} of ${trackIds.length}`}
       </Lettering>
       <Stack gap="small">
-        <ActionButton icon="bookmark-outline" onPress={() => finishWith({ newPlace: moved[0] })}>
+        <ActionButton
+          icon="bookmark-outline"
+          onPress={() => finishWith({ placeMoves: [{ type: "setTrack", trackId: moved[0] }] })}
+        >
           Play this next
         </ActionButton>
         <MoveButtons

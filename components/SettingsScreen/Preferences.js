@@ -50,8 +50,7 @@ export default function Preferences() {
       <Lettering kind="heading">About</Lettering>
       <Lettering>{`Version ${Constants.expoConfig?.version}`}</Lettering>
       <Lettering kind="note">
-        Holiday dates come from the date-holidays project and Wikipedia, under the CC BY-SA 4.0
-        licence.
+        Holiday dates come from the vacanza/holidays project, under the MIT licence.
       </Lettering>
     </Page>
   );

@@ -1,9 +1,9 @@
 import { useApp } from "../../context/AppContext";
 import GlyphButton from "../../ui/GlyphButton";
 
-export default function PlayPauseButton({ session, disc }) {
+export default function PlayPauseButton({ nowPlaying, disc }) {
   const { engine } = useApp();
-  const isSilent = session.state === "paused" || session.state === "blocked";
+  const isSilent = nowPlaying.state === "paused" || nowPlaying.state === "blocked";
   return (
     <GlyphButton
       disc={disc}

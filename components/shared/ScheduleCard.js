@@ -4,13 +4,14 @@ import { GAP } from "../../constants/spacing";
 import { STATUSES } from "../../constants/statuses";
 import { useApp } from "../../context/AppContext";
 import { useEdit } from "../../hooks/shared/useEdit";
-import { useMinute, useSession } from "../../hooks/shared/usePlayback";
+import { useMinute, useNowPlaying } from "../../hooks/shared/usePlayback";
 import { useStored } from "../../hooks/shared/useStored";
-import { useToday } from "../../hooks/shared/useToday";
-import { isOpen, isSessionOf } from "../../rules/occurrences";
-import { lastTimeUnplayed, statusOf } from "../../rules/outcomes";
+import { isOpen } from "../../rules/occurrences";
+import { cardStatusOf, isPlayingNow } from "../../rules/cardStatus";
+import { useLists } from "../../hooks/shared/useLists";
+import { listOf } from "../../storage/lists";
 import { reopenOccurrence } from "../../storage/occurrenceEdits";
-import { listOf, nicknameOf, scheduleTitle, titleOf } from "../../storage/queries";
+import { nicknameOf, scheduleTitle, titleOf, trackIdsOf } from "../../storage/queries";
 import ActionButton from "../../ui/ActionButton";
 import Lettering from "../../ui/Lettering";
 import RowCard from "../../ui/RowCard";
@@ -22,12 +23,14 @@ export default function ScheduleCard({ occurrence, opensPlayer, control }) {
   const { clock } = useApp().device;
   const navigation = useNavigation();
   const edit = useEdit();
-  const [state, session, now, today] = [useStored(), useSession(), useMinute(), useToday()];
+  const [state, nowPlaying, now] = [useStored(), useNowPlaying(), useMinute()];
   const { schedule, date } = occurrence;
-  const list = listOf(state, schedule);
-  const status = statusOf(occurrence, state, session, now);
-  const lastTime = STATUSES[lastTimeUnplayed(occurrence, state.outcomes, session, today)];
-  const isLive = isSessionOf(occurrence, session);
+  const isLive = isPlayingNow(occurrence, nowPlaying);
+  const place = useLists(
+    [schedule.listId],
+    (all) => !isLive && describePlace(all, listOf(all, schedule)),
+  );
+  const status = cardStatusOf(occurrence, state, nowPlaying, now);
   const reopenLabel = { skipped: "Undo skip", stopped: isOpen(occurrence, now) && "Resume" }[
     status
   ];
@@ -43,20 +46,15 @@ export default function ScheduleCard({ occurrence, opensPlayer, control }) {
       icon={STATUSES[status].icon}
       title={scheduleTitle(state, schedule)}
       subtitle={`${formatTimeRange(schedule, clock.uses24Hours())}\n${nicknameOf(state, schedule.profileId)}`}
-      figure={formatCount(list.trackIds.length, "track")}
+      figure={formatCount(trackIdsOf(state, schedule.id).length, "track")}
       pill={STATUSES[status].label}
       onPress={open}
     >
       <View style={styles.row}>
         <View style={styles.notes}>
           <Lettering kind="cardNote" numberOfLines={2}>
-            {isLive && session.trackId
-              ? `Now: ${titleOf(state, session.trackId)}`
-              : describePlace(state, list)}
+            {isLive && nowPlaying.trackId ? `Now: ${titleOf(state, nowPlaying.trackId)}` : place}
           </Lettering>
-          {lastTime && (
-            <Lettering kind="note">{`Last time: ${lastTime.past ?? lastTime.label}`}</Lettering>
-          )}
         </View>
         {control}
       </View>

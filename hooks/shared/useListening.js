@@ -15,14 +15,10 @@ const condensed = perCollection((sessions) =>
   })),
 );
 
-function openSessions({ live }) {
-  return live ? [live.session] : [];
-}
-
 function recentTotals(state, today) {
   const months = recentHistoryNames(today).map((name) => state[name]);
   if (!months.every(Boolean)) return null;
-  return totalsByProfile([...months.flatMap(condensed), ...openSessions(state)]);
+  return totalsByProfile([...months.flatMap(condensed), ...state.openSessions]);
 }
 
 /** Changes just when a running session moves one of its nickname's figures. */
@@ -30,7 +26,7 @@ function runningFigures(state, today) {
   const totals = recentTotals(state, today);
   if (!totals) return null;
   return JSON.stringify(
-    openSessions(state).map(({ profileId }) => summarise(totals.get(profileId), today)),
+    state.openSessions.map(({ profileId }) => summarise(totals.get(profileId), today)),
   );
 }
 
@@ -42,7 +38,7 @@ export function useListening() {
   useEmitted(store.events, () => runningFigures(store.get(), today));
 
   useEffect(() => {
-    recentHistoryNames(today).forEach(store.load);
+    store.load(...recentHistoryNames(today));
   }, [store, today]);
 
   return recentTotals(store.get(), today);

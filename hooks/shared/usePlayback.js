@@ -1,25 +1,21 @@
 import { MINUTE_MS, SECOND_MS } from "../../constants/time";
 import { useApp } from "../../context/AppContext";
-import { byId } from "../../utils/rows";
 import { useEmitted } from "./useEmitted";
 
-/** The running session, or null. Its position is not part of it. */
-export function useSession() {
+/** What is playing, or null. Its position is not part of it. */
+export function useNowPlaying() {
   const { engine } = useApp();
-  return useEmitted(engine.events, engine.view);
+  return useEmitted(engine.events, engine.nowPlaying);
 }
 
 /** Redraws the caller every second of playback, so use it only in what shows the position. */
 export function usePosition() {
-  const { engine, store } = useApp();
+  const { engine } = useApp();
   const positionMs = useEmitted(
     engine.events,
-    () => Math.floor((engine.reading()?.positionMs ?? 0) / SECOND_MS) * SECOND_MS,
+    () => Math.floor((engine.position()?.positionMs ?? 0) / SECOND_MS) * SECOND_MS,
   );
-  const durationMs = useEmitted(engine.events, () => {
-    const reading = engine.reading();
-    return reading?.durationMs || byId(store.get().tracks).get(reading?.trackId)?.durationMs || 0;
-  });
+  const durationMs = useEmitted(engine.events, () => engine.position()?.durationMs ?? 0);
   return { positionMs, durationMs };
 }
 

@@ -2,8 +2,8 @@
 import { FakePlaylist } from "./playlist.mjs";
 
 function createTrialPlayer(phone, { uri }) {
-  const seconds = phone.files.open(uri)?.seconds;
-  const status = seconds > 0 ? { isLoaded: true, duration: seconds } : { error: "Source error" };
+  const { seconds, estimate = seconds } = phone.files.open(uri) ?? {};
+  const status = seconds > 0 ? { isLoaded: true, duration: estimate } : { error: "Source error" };
   return {
     currentStatus: { isLoaded: false, duration: 0, error: null },
     addListener(event, listener) {
@@ -63,12 +63,11 @@ export function createAudio(phone, process) {
       if (focusState !== "awaited" || phone.inCall) return;
       focusState = "held";
       for (const playlist of [...playlists].filter((one) => one.resumesWithFocus)) {
-        playlist.resumesWithFocus = false;
         playlist.setPlayWhenReady(true);
       }
     },
 
-    /** Unplugged headphones and a swipe from Recents: a pause with no reason given. */
+    /** Unplugged headphones: a pause with no reason given. */
     pauseFromOutside() {
       for (const playlist of playlists) if (playlist.wantsToPlay) playlist.setPlayWhenReady(false);
     },
@@ -85,7 +84,7 @@ export function createAudio(phone, process) {
       },
 
       async setAudioModeAsync(wanted) {
-        if (phone.inCall) phone.misuses.push("speakerphone was turned on during a call");
+        if ("shouldRouteThroughEarpiece" in wanted) phone.misuses.push("the speakerphone was set");
         if (!wanted.shouldPlayInBackground) phone.misuses.push("background playback was left off");
         mode = { playsInSilentMode: true, interruptionMode: mode.interruptionMode, ...wanted };
       },

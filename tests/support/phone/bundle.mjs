@@ -8,6 +8,7 @@ const ENTRY = `
   import "./index";
   export { runtime } from "./runtime";
   export const loadEdits = () => ({
+    ...require("./rules/earlierPlaces"),
     ${STORAGE_FILES.map((name) => `...require("./storage/${name}")`).join()}
   });
 `;

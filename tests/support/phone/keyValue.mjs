@@ -3,13 +3,17 @@ const READABLE_BYTES = 2 * 1024 * 1024;
 
 /**
  * An in-memory AsyncStorage. `failRead(key)` and `failWrite(pairs)` may be set to return true for
- * calls that should throw; `failRead` gets null when the keys are listed.
+ * calls that should throw; `failRead` gets null when the keys are listed. A write takes `writeMs`,
+ * through `wait`, and with `readsWait` reads queue behind it, as on Android's one storage thread.
  */
-export function createKeyValue(entries = {}) {
+export function createKeyValue(entries = {}, wait) {
+  let writing = null;
   const values = new Map(Object.entries(entries));
   const keyValue = {
     values,
     reads: [],
+    writeMs: 0,
+    readsWait: false,
     failRead: () => false,
     failWrite: () => false,
 
@@ -19,6 +23,7 @@ export function createKeyValue(entries = {}) {
     },
 
     async getItem(key) {
+      if (keyValue.readsWait) await writing;
       const value = values.get(key) ?? null;
       keyValue.reads.push(key);
       if (keyValue.failRead(key)) throw new Error("Database Error");
@@ -30,8 +35,14 @@ export function createKeyValue(entries = {}) {
 
     /** One transaction: all of it is stored, or none. */
     async multiSet(pairs) {
+      if (keyValue.writeMs > 0) await (writing = wait(keyValue.writeMs));
       if (keyValue.failWrite(pairs)) throw new Error("database or disk is full");
       for (const [key, value] of pairs) values.set(key, value);
+    },
+
+    /** A write that is under way dies with its process. */
+    forgetWrite() {
+      writing = null;
     },
 
     setItem: (key, value) => keyValue.multiSet([[key, value]]),

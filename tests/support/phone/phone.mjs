@@ -57,7 +57,10 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
     ...settings,
     timeline,
     random: seededRandom(seed),
-    keyValue: createKeyValue(stored),
+    keyValue: createKeyValue(
+      stored,
+      (ms) => new Promise((resolve) => phone.process.post(ms, resolve)),
+    ),
     files: createFiles(),
     offsetAt: offsetsIn(zone),
     clockTime: () => timeline.now + clockErrorMs,
@@ -80,6 +83,7 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
     nextAlarmShown: () => phone.wakeSystem.nextAlarmShown(),
     serviceStarts: 0,
     playlistsBuilt: 0,
+    longestQueue: 0,
     holidayFileReads: 0,
     serviceIsRunning: () => phone.process?.activeTasks > 0 || phone.process?.lostTasks > 0,
     lockScreen: () => [...(phone.process?.audio.playlists ?? [])].find((one) => one.lockScreen),
@@ -145,6 +149,7 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
 
     kill() {
       phone.process?.end();
+      phone.keyValue.forgetWrite();
       [phone.process, phone.sessionNotice, phone.promptTapIsPending] = [null, null, false];
     },
 

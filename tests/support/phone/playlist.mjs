@@ -1,4 +1,6 @@
 // expo-audio's AudioPlaylist on Android, after AudioPlaylist.kt and BaseAudioPlayer.kt, faults included.
+// A file's `breaksAt` and `mendsAt` bound seconds that cannot be decoded, and at `stallsAt` it
+// buffers for ever. `estimate` is a wrong duration, and with `seeksToTop` every seek lands at 0.
 
 const STATUS_INTERVAL_MS = 500;
 
@@ -20,14 +22,25 @@ export class FakePlaylist {
   #file = null;
   sources;
   currentIndex = 0;
-  /** Set when focus was lost briefly, and the module is to resume it. */
-  resumesWithFocus = false;
+  #resumesWithFocus = false;
+  #didAutoAdvance = false;
   lockScreen = null;
 
   constructor(phone, process, focus, sources) {
     [this.#phone, this.#process, this.#focus] = [phone, process, focus];
     this.sources = [...sources];
     this.#open(phone.loadingMs);
+  }
+
+  /** Set when focus was lost briefly, and the module is to resume it. */
+  get resumesWithFocus() {
+    return this.#resumesWithFocus;
+  }
+
+  set resumesWithFocus(value) {
+    if (value === this.#resumesWithFocus) return;
+    this.#resumesWithFocus = value;
+    this.#process.post(0, () => !this.#released && this.#report());
   }
 
   get isPlaying() {
@@ -45,7 +58,10 @@ export class FakePlaylist {
       currentIndex: this.currentIndex,
       trackCount: this.sources.length,
       currentTime: (this.#positionMs + elapsedMs) / 1000,
-      duration: this.#file?.seconds ?? 0,
+      duration: this.#file?.estimate ?? this.#file?.seconds ?? 0,
+      playWhenReady: this.#playWhenReady,
+      isInterrupted: this.#resumesWithFocus,
+      didAutoAdvance: this.#didAutoAdvance,
       playing: this.#state === "buffering" ? this.#intendedPlaying : this.isPlaying,
       isBuffering: this.#state === "buffering",
       isLoaded: this.#state === "ready" || this.#state === "ended",
@@ -105,13 +121,30 @@ export class FakePlaylist {
         offset: this.#positionMs / 1000,
       };
       this.#phone.heard.push(this.#stretch);
-      const leftMs = (this.#file.breaksAt ?? this.#file.seconds) * 1000 - this.#positionMs;
-      this.#timers[0] = this.#process.post(leftMs, () => this.#runOut());
+      const [endsAt, end] = this.#whatEndsTheSound();
+      this.#timers[0] = this.#process.post(endsAt * 1000 - this.#positionMs, () => {
+        this.silence();
+        end();
+      });
       this.#tick();
     }
     if (this.#state !== "buffering") this.#intendedPlaying = shouldSound;
     this.#report(fields);
     if (!shouldSound) this.#focus.releaseIfUnused();
+  }
+
+  #whatEndsTheSound() {
+    const { seconds, breaksAt, mendsAt = Infinity, stallsAt } = this.#file;
+    if (breaksAt !== undefined && this.#positionMs < mendsAt * 1000) {
+      return [breaksAt, () => this.#fail()];
+    }
+    if (this.#positionMs <= stallsAt * 1000) return [stallsAt, () => this.#stall()];
+    return [seconds, () => this.#runOut()];
+  }
+
+  #stall() {
+    this.#state = "buffering";
+    this.#report();
   }
 
   #fail() {
@@ -125,7 +158,7 @@ export class FakePlaylist {
       const file = this.#phone.files.open(this.sources[this.currentIndex].uri);
       this.#file = file?.seconds > 0 ? file : null;
       if (!this.#file) return this.#fail();
-      this.#positionMs = Math.min(this.#positionMs, file.seconds * 1000);
+      this.#positionMs = file.seeksToTop ? 0 : Math.min(this.#positionMs, file.seconds * 1000);
       this.#state = "ready";
       this.#settle();
     };
@@ -138,7 +171,8 @@ export class FakePlaylist {
 
   #moveTo(index, positionMs, loadingMs = this.#phone.loadingMs) {
     this.silence();
-    if (index !== this.currentIndex) this.#file = null;
+    if (index !== this.currentIndex)
+      [this.#file, this.#didAutoAdvance] = [null, loadingMs === null];
     // Compared with an index that insert and remove leave stale, so the event can go missing.
     if (index !== this.currentIndex && index !== this.#notifiedIndex) {
       this.#emit("trackChanged", { previousIndex: this.#notifiedIndex, currentIndex: index });
@@ -150,8 +184,6 @@ export class FakePlaylist {
   }
 
   #runOut() {
-    this.silence();
-    if (this.#file.breaksAt) return this.#fail();
     if (this.currentIndex + 1 < this.sources.length)
       return this.#moveTo(this.currentIndex + 1, 0, null);
     this.#state = "ended";
@@ -161,6 +193,7 @@ export class FakePlaylist {
   /** What the player does once focus is settled, and what the system does to it. */
   setPlayWhenReady(playWhenReady) {
     this.#playWhenReady = playWhenReady;
+    if (playWhenReady) this.resumesWithFocus = false;
     this.#settle();
   }
 
@@ -210,12 +243,14 @@ export class FakePlaylist {
 
   insert(source, index) {
     this.sources.splice(index, 0, source);
+    this.#phone.longestQueue = Math.max(this.#phone.longestQueue, this.sources.length);
     if (index <= this.currentIndex) this.currentIndex += 1;
     this.#report();
   }
 
   remove(index) {
-    if (index <= this.currentIndex) throw new Error("This would restart the track on iOS");
+    if (index === this.currentIndex) throw new Error("This would end the current track");
+    if (index < this.currentIndex) this.currentIndex -= 1;
     this.sources.splice(index, 1);
     this.#report();
   }

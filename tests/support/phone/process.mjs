@@ -14,6 +14,8 @@ export function createProcess(phone, { onScreen }) {
     onScreen,
     tasks: new Map(),
     activeTasks: 0,
+    /** Things that a user is doing on its screens. */
+    visits: 0,
     /** Tasks that the service waits for, and JavaScript never got. */
     lostTasks: 0,
     /** Timers are driven by screen frames, which a phone may hold back while its screen is off. */

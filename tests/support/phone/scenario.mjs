@@ -1,4 +1,4 @@
-import { addTracks, perform } from "./household.mjs";
+import { addTracks, perform, putFile } from "./household.mjs";
 import { createPhone } from "./phone.mjs";
 
 const toIso = (instant) => new Date(instant).toISOString();
@@ -8,13 +8,12 @@ export function storedValue(phone, key, empty = []) {
   return JSON.parse(phone.keyValue.values.get(key) ?? "null") ?? empty;
 }
 
-/** Every stored session, oldest first, the live one included. */
+/** Every stored session, oldest first, open ones included. */
 export function storedSessions(phone) {
   const months = [...phone.keyValue.values.keys()].filter((key) => key.startsWith("PlaySession:"));
-  const live = storedValue(phone, "Live", null);
   return [
     ...months.sort().flatMap((key) => storedValue(phone, key)),
-    ...(live ? [live.session] : []),
+    ...storedValue(phone, "OpenSession"),
   ];
 }
 
@@ -61,25 +60,52 @@ export function resultsOf(phone) {
   };
 }
 
+/** What the screens would show if the app were opened now. */
+function shownBy(app) {
+  const { schedules, outcomes, tracks } = app.store.get();
+  const outcomesOf = ({ id }) =>
+    outcomes
+      .filter(
+        ({ scheduleId, id: own }) =>
+          scheduleId === id && own !== app.engine.nowPlaying()?.outcomeId,
+      )
+      .sort((a, b) => a.date.localeCompare(b.date))
+      .map(({ date, result }) => [date, result]);
+  return {
+    missing: tracks.filter((track) => track.missing).map((track) => track.displayTitle),
+    outcomes: Object.fromEntries(
+      schedules.map((schedule) => [schedule.name, Object.fromEntries(outcomesOf(schedule))]),
+    ),
+  };
+}
+
 /** A phone at the scenario's start, with its tracks added. `settings` are those of phone.mjs. */
-export async function phoneFor({ from, zone, seed, tracks }, settings) {
-  const phone = createPhone({ from, zone, seed, ...settings });
-  await phone.use((app) => addTracks(phone, app, tracks));
+export async function phoneFor({ from, zone, seed, region = null, stored, tracks }, settings) {
+  const phone = createPhone({ from, zone, seed, region, stored, ...settings });
+  if (stored) {
+    for (const [title, seconds] of Object.entries(tracks)) {
+      phone.files.grants.add(putFile(phone, title, { seconds }).uri);
+    }
+  }
+  await phone.use((app) => stored || addTracks(phone, app, tracks));
   return phone;
 }
 
 export async function runScenario(scenario) {
   const { from, until, schedules = [], events = [] } = scenario;
-  const phone = await phoneFor(scenario);
+  const phone = await phoneFor({ tracks: {}, ...scenario });
   const saves = schedules.map((schedule) => ({ at: from, do: "saveSchedule", schedule }));
   const refused = [];
+  const refuse = (message) => refused.push({ at: toIso(phone.timeline.now), message });
   for (const event of [...saves, ...events].filter(
     ({ at }) => Date.parse(at) <= Date.parse(until),
   )) {
     await phone.runUntil(event.at);
-    const message = await perform(phone, event);
-    if (message) refused.push({ at: toIso(phone.timeline.now), message });
+    const message = await perform(phone, event, refuse);
+    if (message) refuse(message);
   }
   await phone.runUntil(until);
-  return { ...resultsOf(phone), refused };
+  // Opening the app comes last, since it may start a window.
+  const results = resultsOf(phone);
+  return { ...results, ...shownBy(await phone.openApp()), refused };
 }

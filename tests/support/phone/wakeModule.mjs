@@ -145,7 +145,6 @@ export function createWakeSystem(phone) {
         if (phone.inCall) return AUDIO_MODE.inCall;
         return phone.communicationMode ? AUDIO_MODE.inCommunication : AUDIO_MODE.normal;
       },
-      isInCall: () => phone.inCall,
       mayHibernate: () => phone.androidVersion >= 31 && phone.pausesUnusedApp,
       countGrants: () => phone.files.grants.size,
       takeGrant: (uri) => phone.offersGrants && Boolean(phone.files.grants.add(uri)),

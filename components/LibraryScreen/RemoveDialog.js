@@ -1,8 +1,9 @@
 import { useApp } from "../../context/AppContext";
 import { useEdit } from "../../hooks/shared/useEdit";
 import { useStored } from "../../hooks/shared/useStored";
-import { groupNameOf, tracksInGroup } from "../../storage/groupQueries";
+import { tracksInGroup } from "../../storage/groupQueries";
 import { removalProblem, removeGroup, removeTrack } from "../../storage/trackEdits";
+import { labelsOf } from "../../storage/trackLabels";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import { formatCount } from "../../utils/format";
 
@@ -18,11 +19,11 @@ function aboutGroup(state, group) {
 }
 
 function aboutTrack(state, track) {
-  const groupName = groupNameOf(state, track.id);
+  const { group } = labelsOf(state, track.id);
   return {
     noun: "track",
     trackIds: [track.id],
-    named: `“${track.displayTitle}”${groupName ? ` from “${groupName}”` : ""}`,
+    named: `“${track.displayTitle}”${group ? ` from “${group.text}”` : ""}`,
     effect: "It leaves the library. Your own file is not deleted.",
     remove: (app) => removeTrack(app, track.id),
   };

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { GAP } from "../../constants/spacing";
 import ActionButton from "../../ui/ActionButton";
 import ButtonRow from "../../ui/ButtonRow";
 
@@ -22,4 +23,6 @@ export default function MoveButtons({ moves, onMove }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: "45%" } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: "45%", paddingHorizontal: GAP.tight },
+});

@@ -10,8 +10,8 @@ export default function GroupCard({ group, tracks, note, ...props }) {
   const missing = tracks.filter((track) => track.missing).length;
   const facts = [
     formatCount(tracks.length, "track"),
-    totalMs > 0 && formatPosition(totalMs),
     missing > 0 && `${missing} missing`,
+    totalMs > 0 && formatPosition(totalMs),
     note,
   ];
   return (

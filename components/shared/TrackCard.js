@@ -9,15 +9,16 @@ export default function TrackCard({ trackId, underGroup, ...props }) {
   const state = useStored();
   // Undefined when the library could not be read.
   const track = byId(state.tracks).get(trackId);
-  const { title, group } = labelsOf(state, trackId);
+  const { title, group, part } = labelsOf(state, trackId);
   const missing = track?.missing ?? true;
+  const length = track?.durationMs ? formatPosition(track.durationMs) : "Length unknown";
   return (
     <RowCard
       tone={missing ? "trouble" : "plain"}
       title={title.text}
       titlePartsAt={title.partsAt}
       source={underGroup ? null : group}
-      subtitle={track?.durationMs ? formatPosition(track.durationMs) : "Length unknown"}
+      subtitle={underGroup && part ? `${part} · ${length}` : length}
       pill={missing ? "missing" : undefined}
       {...props}
     />

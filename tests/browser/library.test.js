@@ -161,6 +161,23 @@ test("in Choose tracks an import keeps ticks, ticks known files, and leaves a cl
   expect(await user.role("button", /^Use \d/).count()).toBe(0);
 });
 
+test("lost tracks with no fingerprint are mended once the user says that the files are theirs", async () => {
+  const user = await freshInstall();
+  await addPicks(user, [clips(3)]);
+  const old = (await stored(user, "Track")).map(({ fingerprint, ...track }) => track);
+  await user.page.evaluate(async (tracks) => {
+    await window.probe.inTable("collections", (table) => table.put(tracks, "Track"));
+    await window.probe.inTable("files", (table) => table.clear());
+  }, JSON.stringify(old));
+  await user.page.reload();
+  await user.goTo("Audio library");
+  await user.pickFiles(clips(3));
+  await user.see("Are these the same files?");
+  await user.tap("Same files");
+  await user.see("Found again: 3 tracks");
+  expect((await stored(user, "Track")).map(({ id }) => id)).toEqual(old.map(({ id }) => id));
+});
+
 test("long titles show the part that differs, on a narrow screen too", async () => {
   const user = await freshInstall({ viewport: { width: 240, height: 740 } });
   const book =

@@ -119,6 +119,19 @@ describe("groups", () => {
     ]);
   });
 
+  test.each([
+    ["their folder", (disc) => ({ folder: `CD${disc}` }), ["Thai · CD1", "Thai · CD2"]],
+    ["their disc", () => inNoFolder({}), ["Thai · Disc 1", "Thai · Disc 2"]],
+  ])("tracks of one title in a group are told apart by %s", async (_, whereFor, labels) => {
+    const phone = await emptyPhone();
+    for (const disc of [1, 2]) {
+      await pickOn(phone, [tagged("01 Track 1.mp3", "Thai", disc, 1, whereFor(disc))]);
+    }
+    const state = await stateOf(phone);
+    const labelOf = ({ id }) => phone.use((app) => app.labelsOf(state, id).group.text);
+    expect([await labelOf(state.tracks[0]), await labelOf(state.tracks[1])]).toEqual(labels);
+  });
+
   test("a renamed group keeps its place, and its name when it grows", async () => {
     const phone = await emptyPhone();
     await pickOn(phone, named(["1", "2"], { folder: "Badger" }));

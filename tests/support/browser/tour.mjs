@@ -1,6 +1,6 @@
 // Walks through every screen and dialog, empty and then full, calling `look(name)` at each.
 import { seoul } from "../seoul.mjs";
-import { wavTone } from "./audioFiles.mjs";
+import { wavTone, withTags } from "./audioFiles.mjs";
 
 const FAMILY = {
   first: "Mina",
@@ -37,22 +37,30 @@ async function emptyScreens(user, look, { first }) {
 async function addFamilyData(user, look, { first, second, book, chapter }) {
   await user.addNickname(second);
   const chapters = [1, 2, 3, 4, 5].map((number) =>
-    wavTone(`${chapter(number)}.wav`, 2400 + number * 97),
+    withTags(wavTone(`${chapter(number)}.wav`, 2400 + number * 97), {
+      album: "Secret Garden",
+      number,
+    }),
   );
   const lessons = [1, 2, 3, 4].map((number) =>
-    wavTone(`Spanish lesson ${number}.wav`, 1700 + number * 41),
+    withTags(wavTone(`Spanish lesson ${number}.wav`, 1700 + number * 41), {
+      album: "Spanish",
+      number,
+    }),
   );
   const broken = { name: "notes.mp3", mimeType: "audio/mpeg", buffer: Buffer.from("not audio") };
   await user.goTo("Audio library");
+  // One at a time, since Playwright hands over at most 50 MB. Their albums group them.
   for (const file of [...chapters, ...lessons]) {
     await user.pickFiles([file, broken]);
     await user.see("1 track added");
     if (file === lessons.at(-1)) await look("library-report");
     await user.tap("OK");
   }
-  const titles = (files) => files.map(({ name }) => name.replace(".wav", ""));
-  await user.addSchedule({ nickname: first, name: book, tracks: titles(chapters) });
-  const lessonPlan = { nickname: second, tracks: titles(lessons), order: "Random" };
+  await user.tap(/^Secret Garden/);
+  await look("library-group");
+  await user.addSchedule({ nickname: first, name: book, tracks: ["Secret Garden"] });
+  const lessonPlan = { nickname: second, tracks: ["Spanish"], order: "Random" };
   await user.addSchedule({
     ...lessonPlan,
     name: "Spanish at breakfast",
@@ -119,6 +127,8 @@ async function fullScreens(user, look, { first, book, chapter }) {
   await look("track-actions");
   await user.tap("Done");
   await user.tap("Choose tracks");
+  await user.tap("Tracks of Secret Garden");
+  await user.tap(new RegExp(`^${chapter(2)}`), "checkbox");
   await look("track-picker");
 }
 

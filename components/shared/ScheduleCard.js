@@ -11,12 +11,12 @@ import { cardStatusOf, isPlayingNow } from "../../rules/cardStatus";
 import { useLists } from "../../hooks/shared/useLists";
 import { listOf } from "../../storage/lists";
 import { reopenOccurrence } from "../../storage/occurrenceEdits";
-import { nicknameOf, scheduleTitle, titleOf, trackIdsOf } from "../../storage/queries";
+import { nicknameOf, scheduleTitle, trackIdsOf } from "../../storage/queries";
 import ActionButton from "../../ui/ActionButton";
-import Lettering from "../../ui/Lettering";
 import RowCard from "../../ui/RowCard";
 import { formatCount, formatTimeRange } from "../../utils/format";
 import { describePlace } from "./describePlace";
+import PlaceSummary from "./PlaceSummary";
 
 /** One occurrence of a schedule. `control` goes in its lower corner. */
 export default function ScheduleCard({ occurrence, opensPlayer, control }) {
@@ -26,9 +26,9 @@ export default function ScheduleCard({ occurrence, opensPlayer, control }) {
   const [state, nowPlaying, now] = [useStored(), useNowPlaying(), useMinute()];
   const { schedule, date } = occurrence;
   const isLive = isPlayingNow(occurrence, nowPlaying);
-  const place = useLists(
-    [schedule.listId],
-    (all) => !isLive && describePlace(all, listOf(all, schedule)),
+  const isPlaying = nowPlaying?.listId === schedule.listId;
+  const place = useLists([schedule.listId], (all) =>
+    describePlace(all, listOf(all, schedule), schedule, { isPlaying }),
   );
   const status = cardStatusOf(occurrence, state, nowPlaying, now);
   const reopenLabel = { skipped: "Undo skip", stopped: isOpen(occurrence, now) && "Resume" }[
@@ -52,9 +52,7 @@ export default function ScheduleCard({ occurrence, opensPlayer, control }) {
     >
       <View style={styles.row}>
         <View style={styles.notes}>
-          <Lettering kind="cardNote" numberOfLines={2}>
-            {isLive && nowPlaying.trackId ? `Now: ${titleOf(state, nowPlaying.trackId)}` : place}
-          </Lettering>
+          <PlaceSummary place={place} />
         </View>
         {control}
       </View>

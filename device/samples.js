@@ -6,11 +6,8 @@ const SAMPLE_BYTES = 16 * 1024;
 export async function readSamples({ size, read }) {
   if (size <= 3 * SAMPLE_BYTES) return [{ start: 0, bytes: await read(0, size) }];
   const last = size - SAMPLE_BYTES;
-  const samples = [];
-  for (const start of [0, Math.floor(last / 2), last]) {
-    samples.push({ start, bytes: await read(start, SAMPLE_BYTES) });
-  }
-  return samples;
+  const sampleAt = async (start) => ({ start, bytes: await read(start, SAMPLE_BYTES) });
+  return Promise.all([0, Math.floor(last / 2), last].map(sampleAt));
 }
 
 /** With the file's size, this shows that a file which has moved is still the same one. */

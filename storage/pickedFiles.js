@@ -11,7 +11,8 @@ const HEADER_ONLY_BYTES = 1024;
 export async function examine(files, file) {
   if (file.size === 0) return { file, problem: "it is empty" };
   const [loaded, { fingerprint, ...tags }] = await Promise.all([
-    files.tryLoading(file.uri),
+    // A player that cannot even be made for a file costs that file alone.
+    files.tryLoading(file.uri).catch(() => null),
     files.inspect(file),
   ]);
   if (!loaded) return { file, problem: "it isn't audio that this device can play" };

@@ -6,12 +6,7 @@ import { matchInLibrary } from "./trackMatching";
 
 const TRIAL_LOADS_AT_ONCE = 8;
 // Files are stored in batches, so that a long import that is cut short keeps most of its work.
-const FILES_PER_SAVE = 96;
-
-function chunks(items, size) {
-  const count = Math.ceil(items.length / size);
-  return Array.from({ length: count }, (_, index) => items.slice(index * size, (index + 1) * size));
-}
+const FILES_PER_SAVE = 12 * TRIAL_LOADS_AT_ONCE;
 
 function isSound(track) {
   return !track.missing && !track.unplayable;
@@ -86,18 +81,21 @@ export async function importFiles(app, picked, { onProgress, signal, askIfSame }
     await batch.save();
   }
 
+  const examineFrom = (start) =>
+    Promise.all(sorted.slice(start, start + TRIAL_LOADS_AT_ONCE).map((one) => examine(files, one)));
+
   let done = 0;
-  for (const savedTogether of chunks(sorted, FILES_PER_SAVE)) {
-    for (const loadedTogether of chunks(savedTogether, TRIAL_LOADS_AT_ONCE)) {
-      if (signal?.aborted) break;
-      for (const examined of await Promise.all(loadedTogether.map((one) => examine(files, one)))) {
-        await namingFailure(examined, () => admit(examined));
-      }
-      done += loadedTogether.length;
-      onProgress?.(done, sorted.length);
-    }
-    await batch.save();
+  let upcoming = examineFrom(0);
+  while (done < sorted.length && !signal?.aborted) {
+    const current = await upcoming;
+    done += current.length;
+    // The next files load while these are stored.
+    upcoming = examineFrom(done);
+    for (const examined of current) await namingFailure(examined, () => admit(examined));
+    onProgress?.(done, sorted.length);
+    if (done % FILES_PER_SAVE === 0) await batch.save();
   }
+  await batch.save();
   if (doubtful.size > 0 && !signal?.aborted) await settleDoubts();
 
   const { addedIds, knownIds } = batch.pick;

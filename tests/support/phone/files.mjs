@@ -48,6 +48,8 @@ export function createFiles() {
         size: file.isStream ? null : file.size,
         close: () => (reads.openHandles -= 1),
         async readBytes(length) {
+          // The read happens on another thread, from wherever the offset is by then.
+          await undefined;
           const bytes = bytesIn(file, this.offset, length);
           this.offset += bytes.length;
           reads.bytes += bytes.length;

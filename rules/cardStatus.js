@@ -1,4 +1,5 @@
 // What the screens say of occurrences and their outcomes.
+import { bucketsBy } from "../utils/buckets";
 import { perCollection } from "../utils/rows";
 import { occurrenceId, reasonNotDue } from "./occurrences";
 import { latestOutcomeOn, mayStart, outcomeOf } from "./outcomes";
@@ -7,9 +8,7 @@ import { endedAfterLastEdit } from "./passedWindows";
 const OUTCOMES_SHOWN = 7;
 const PHONE_CAUSES = ["closed", "blocked", "files"];
 
-const newestFirst = perCollection((outcomes) =>
-  [...outcomes].sort((a, b) => b.date.localeCompare(a.date) || b.startMinute - a.startMinute),
-);
+const bySchedule = perCollection((outcomes) => bucketsBy(outcomes, (row) => row.scheduleId));
 
 /** `nowPlaying` is the engine's, and may be null. */
 export function isPlayingNow({ schedule, date }, nowPlaying) {
@@ -35,24 +34,24 @@ export function cardStatusOf(occurrence, state, nowPlaying, now) {
   return outcome?.failedAt ? "failed" : "upcoming";
 }
 
-/** A window that is playing again has no outcome yet. */
+/** Newest first. A window that is playing again has no outcome yet. */
 function pastOutcomes(outcomes, nowPlaying, today) {
-  return newestFirst(outcomes).filter(
-    ({ id, date }) => date <= today && id !== nowPlaying?.outcomeId,
-  );
+  return outcomes
+    .filter(({ id, date }) => date <= today && id !== nowPlaying?.outcomeId)
+    .sort((a, b) => Date.parse(b.date) - Date.parse(a.date) || b.startMinute - a.startMinute);
 }
 
 /** A schedule's last seven outcomes, newest first. */
 export function recentOutcomes(scheduleId, outcomes, nowPlaying, today) {
-  return pastOutcomes(outcomes, nowPlaying, today)
-    .filter((outcome) => outcome.scheduleId === scheduleId)
-    .slice(0, OUTCOMES_SHOWN);
+  const own = bySchedule(outcomes).get(scheduleId) ?? [];
+  return pastOutcomes(own, nowPlaying, today).slice(0, OUTCOMES_SHOWN);
 }
 
 /** Windows that were missed, failed or cut short by the phone, and that the parent has not seen. */
 export function unseenTrouble(outcomes, nowPlaying, today) {
-  return pastOutcomes(outcomes, nowPlaying, today).filter(
+  const unseen = outcomes.filter(
     ({ result, cause, seen }) =>
       !seen && (result === "missed" || result === "failed" || PHONE_CAUSES.includes(cause)),
   );
+  return pastOutcomes(unseen, nowPlaying, today);
 }

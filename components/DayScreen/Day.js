@@ -1,40 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import { useApp } from "../../context/AppContext";
-import { useEdit } from "../../hooks/shared/useEdit";
+import { useListedOccurrences } from "../../hooks/shared/useListedOccurrences";
 import { useNicknameFilter } from "../../hooks/shared/useNicknameFilter";
-import { useStored } from "../../hooks/shared/useStored";
 import { useToday } from "../../hooks/shared/useToday";
 import { datesAround } from "../../rules/calendar";
-import { occurrencesOn } from "../../rules/occurrences";
-import { scheduleTitle } from "../../storage/queries";
-import { setScheduleEnabled } from "../../storage/scheduleEdits";
+import { occurrenceId } from "../../rules/occurrences";
 import CardList from "../../ui/CardList";
-import EmptyState from "../../ui/EmptyState";
 import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
-import Toggle from "../../ui/Toggle";
 import { formatDate } from "../../utils/format";
 import CreateScheduleButton from "../shared/CreateScheduleButton";
 import NicknameFilter from "../shared/NicknameFilter";
+import NoSchedules from "../shared/NoSchedules";
 import PermissionBanners from "../shared/PermissionBanners";
 import ScheduleCard from "../shared/ScheduleCard";
+import EnableSwitch from "./EnableSwitch";
 import FirstScheduleRequests from "./FirstScheduleRequests";
 import WeekStrip from "./WeekStrip";
 
 export default function Day({ chosenDate }) {
-  const { clock } = useApp().device;
   const navigation = useNavigation();
-  const edit = useEdit();
-  const [state, today] = [useStored(), useToday()];
+  const today = useToday();
   const { schedules } = useNicknameFilter();
   const dates = datesAround(today, 0, 6);
   const date = dates.includes(chosenDate) ? chosenDate : today;
+  const occurrences = useListedOccurrences(date);
 
   return (
     <Page footer={<CreateScheduleButton kind="main" date={date} />}>
       <CardList
-        items={occurrencesOn(date, schedules, clock.offsetAt)}
-        keyOf={({ schedule }) => schedule.id}
+        items={occurrences}
+        keyOf={(occurrence) => occurrenceId(occurrence.schedule.id, occurrence.date)}
         header={
           <>
             <PermissionBanners />
@@ -50,20 +45,11 @@ export default function Day({ chosenDate }) {
             </Lettering>
           </>
         }
-        empty={<EmptyState icon="calendar-clear-outline" title="No schedules on this day" />}
+        empty={<NoSchedules title="No schedules on this day" />}
         renderRow={(occurrence) => (
-          <ScheduleCard
-            occurrence={occurrence}
-            control={
-              <Toggle
-                label={`Enable ${scheduleTitle(state, occurrence.schedule)}`}
-                value={occurrence.schedule.enabled}
-                onChange={(enabled) =>
-                  edit((app) => setScheduleEnabled(app, occurrence.schedule.id, enabled))
-                }
-              />
-            }
-          />
+          <ScheduleCard occurrence={occurrence}>
+            <EnableSwitch schedule={occurrence.schedule} />
+          </ScheduleCard>
         )}
       />
       <FirstScheduleRequests />

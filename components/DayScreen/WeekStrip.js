@@ -14,7 +14,7 @@ export default function WeekStrip({ dates, chosen, schedules, onChange }) {
     <Strip role="tablist">
       {dates.map((date) => {
         const bit = weekdayBit(date);
-        const count = schedules.filter((schedule) => schedule.weekdays & bit).length;
+        const count = schedules.filter(({ enabled, weekdays }) => enabled && weekdays & bit).length;
         return (
           <Cell
             key={date}

@@ -1,9 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { View } from "react-native";
-import { Menu } from "react-native-paper";
-import GlyphButton from "../../ui/GlyphButton";
-import { useTapGuard } from "../../ui/useTapGuard";
+import MoreMenu from "../../ui/MoreMenu";
 
 const ITEMS = [
   { route: "Profiles", title: "Nicknames", icon: "people-outline" },
@@ -13,36 +9,6 @@ const ITEMS = [
 
 export default function OverflowMenu() {
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
-  const guarded = useTapGuard();
-
-  function go(route) {
-    setIsOpen(false);
-    navigation.navigate(route);
-  }
-
-  const button = (
-    <GlyphButton icon="ellipsis-vertical" label="Menu" onPress={() => setIsOpen(true)} />
-  );
-  // A closed Menu takes the browser's focus when it mounts.
-  if (!isOpen) return button;
-  return (
-    <Menu
-      visible
-      anchor={button}
-      anchorPosition="bottom"
-      onDismiss={guarded(() => setIsOpen(false))}
-    >
-      <View role="menu">
-        {ITEMS.map(({ route, title, icon }) => (
-          <Menu.Item
-            key={route}
-            title={title}
-            leadingIcon={icon}
-            onPress={guarded(() => go(route))}
-          />
-        ))}
-      </View>
-    </Menu>
-  );
+  const items = ITEMS.map((item) => ({ ...item, onPress: () => navigation.navigate(item.route) }));
+  return <MoreMenu label="Menu" items={items} />;
 }

@@ -19,9 +19,9 @@ export default function PlaceSummary({ place }) {
           )}
         </Stack>
       )}
-      <Meter fraction={fraction} />
       <Lettering kind="cardNote">{howFar}</Lettering>
       {begunAgain && <Lettering kind="cardNote">{begunAgain}</Lettering>}
+      <Meter fraction={fraction} />
     </Stack>
   );
 }

@@ -1,71 +1,69 @@
-import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
-import { GAP } from "../../constants/spacing";
+import { TONES } from "../../constants/palette";
 import { STATUSES } from "../../constants/statuses";
 import { useApp } from "../../context/AppContext";
-import { useEdit } from "../../hooks/shared/useEdit";
+import { useCardActions } from "../../hooks/shared/useCardActions";
+import { useLists } from "../../hooks/shared/useLists";
 import { useMinute, useNowPlaying } from "../../hooks/shared/usePlayback";
 import { useStored } from "../../hooks/shared/useStored";
-import { isOpen } from "../../rules/occurrences";
+import { useToday } from "../../hooks/shared/useToday";
+import { cardActionsOf } from "../../rules/cardActions";
 import { cardStatusOf, isPlayingNow } from "../../rules/cardStatus";
-import { useLists } from "../../hooks/shared/useLists";
 import { listOf } from "../../storage/lists";
-import { reopenOccurrence } from "../../storage/occurrenceEdits";
 import { nicknameOf, scheduleTitle, trackIdsOf } from "../../storage/queries";
-import ActionButton from "../../ui/ActionButton";
+import Lettering from "../../ui/Lettering";
 import RowCard from "../../ui/RowCard";
-import { formatCount, formatTimeRange } from "../../utils/format";
+import { formatCount, formatTimeOfDay } from "../../utils/format";
+import { byId } from "../../utils/rows";
+import CardFoot from "./CardFoot";
+import CardTime from "./CardTime";
+import { describeOccurrence } from "./describeOccurrence";
 import { describePlace } from "./describePlace";
 import PlaceSummary from "./PlaceSummary";
 
-/** One occurrence of a schedule. `control` goes in its lower corner. */
-export default function ScheduleCard({ occurrence, opensPlayer, control }) {
+/** One occurrence of a schedule. `children` go at its very foot. */
+export default function ScheduleCard({ occurrence, opensPlayer, children }) {
   const { clock } = useApp().device;
-  const navigation = useNavigation();
-  const edit = useEdit();
-  const [state, nowPlaying, now] = [useStored(), useNowPlaying(), useMinute()];
-  const { schedule, date } = occurrence;
-  const isLive = isPlayingNow(occurrence, nowPlaying);
+  const [state, nowPlaying, now, today] = [useStored(), useNowPlaying(), useMinute(), useToday()];
+  const { actions, triedAtMinute } = useCardActions(occurrence);
+  const { schedule } = occurrence;
   const isPlaying = nowPlaying?.listId === schedule.listId;
   const place = useLists([schedule.listId], (all) =>
     describePlace(all, listOf(all, schedule), schedule, { isPlaying }),
   );
-  const status = cardStatusOf(occurrence, state, nowPlaying, now);
-  const reopenLabel = { skipped: "Undo skip", stopped: isOpen(occurrence, now) && "Resume" }[
-    status
-  ];
 
-  function open() {
-    if (opensPlayer && isLive) navigation.navigate("Player");
-    else navigation.navigate("ScheduleEditor", { scheduleId: schedule.id, date });
-  }
+  const status = cardStatusOf(occurrence, state, nowPlaying, now);
+  const { tone, icon } = STATUSES[status];
+  const offered = cardActionsOf(occurrence, status, { nowPlaying, now, today });
+  const { pill, dates, explanation } = describeOccurrence(
+    occurrence,
+    status,
+    state.outcomes,
+    today,
+  );
+  const note =
+    offered.includes("tryAgain") && triedAtMinute !== null
+      ? `Looked again at ${formatTimeOfDay(triedAtMinute, clock.uses24Hours())}. It plays once a file is back.`
+      : explanation;
+  const tracks = formatCount(trackIdsOf(state, schedule.id).length, "track");
+  const onTitle =
+    opensPlayer && isPlayingNow(occurrence, nowPlaying) ? actions.openPlayer : actions.edit;
 
   return (
     <RowCard
-      tone={STATUSES[status].tone}
-      icon={STATUSES[status].icon}
+      tone={tone}
+      icon={icon}
       title={scheduleTitle(state, schedule)}
-      subtitle={`${formatTimeRange(schedule, clock.uses24Hours())}\n${nicknameOf(state, schedule.profileId)}`}
-      figure={formatCount(trackIdsOf(state, schedule.id).length, "track")}
-      pill={STATUSES[status].label}
-      onPress={open}
+      subtitle={`${nicknameOf(state, schedule.profileId)} · ${tracks}`}
+      dot={byId(state.profiles).get(schedule.profileId)?.colorHex}
+      figure={<CardTime schedule={schedule} />}
+      pill={pill}
+      onPress={onTitle.onPress}
     >
-      <View style={styles.row}>
-        <View style={styles.notes}>
-          <PlaceSummary place={place} />
-        </View>
-        {control}
-      </View>
-      {reopenLabel ? (
-        <ActionButton onPress={() => edit((app) => reopenOccurrence(app, schedule.id, date))}>
-          {reopenLabel}
-        </ActionButton>
-      ) : null}
+      {dates && <Lettering kind="title">{dates}</Lettering>}
+      {note ? <Lettering style={{ color: TONES[tone].accent }}>{note}</Lettering> : null}
+      <PlaceSummary place={place} />
+      <CardFoot schedule={schedule} actions={offered.map((name) => actions[name])} />
+      {children}
     </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: GAP.small },
-  notes: { flex: 1, gap: GAP.hair },
-});

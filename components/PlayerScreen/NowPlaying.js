@@ -1,46 +1,58 @@
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { GAP } from "../../constants/spacing";
 import { useApp } from "../../context/AppContext";
 import { useStored } from "../../hooks/shared/useStored";
-import { minuteAt } from "../../rules/calendar";
+import { useToday } from "../../hooks/shared/useToday";
+import { dateAt, minuteAt } from "../../rules/calendar";
 import { nicknameOf } from "../../storage/queries";
 import Lettering from "../../ui/Lettering";
 import Stack from "../../ui/Stack";
 import { formatTimeOfDay } from "../../utils/format";
 import TrackName from "../shared/TrackName";
+import HoldUp from "./HoldUp";
 
-const HOLD_UPS = {
-  paused: "Paused",
-  waiting: "Waiting for the call to end",
-  blocked: "Tap to play",
-};
+const HEIGHT = 184;
 
+function describeEnd(endsAt, today, { offsetAt, uses24Hours }) {
+  if (!endsAt) return "Until the list ends";
+  const time = formatTimeOfDay(minuteAt(endsAt, offsetAt), uses24Hours());
+  return dateAt(endsAt, offsetAt) > today ? `Until ${time} tomorrow` : `Until ${time}`;
+}
+
+/** It has one height whatever it says, so that the buttons below never move under a finger. */
 export default function NowPlaying({ nowPlaying }) {
   const { clock } = useApp().device;
-  const state = useStored();
-  const until = nowPlaying.endsAt
-    ? `Until ${formatTimeOfDay(minuteAt(nowPlaying.endsAt, clock.offsetAt), clock.uses24Hours())}`
-    : "Until the list ends";
+  const { fontScale } = useWindowDimensions();
+  const [state, today] = [useStored(), useToday()];
+  const { label, profileId, endsAt, trackId } = nowPlaying;
 
   return (
-    <Stack gap="tight">
-      <Lettering
-        centred
-      >{`${nowPlaying.label} · ${nicknameOf(state, nowPlaying.profileId)}`}</Lettering>
-      <Lettering centred>
-        {[until, HOLD_UPS[nowPlaying.state]].filter(Boolean).join(" · ")}
-      </Lettering>
-      <Stack gap="tight" style={styles.title}>
-        {nowPlaying.trackId ? (
-          <TrackName trackId={nowPlaying.trackId} kind="heading" centred />
-        ) : (
-          <Lettering kind="heading" centred>
-            Looking for a track
-          </Lettering>
-        )}
+    <ScrollView
+      nestedScrollEnabled
+      tabIndex={0}
+      style={{ height: HEIGHT * Math.max(1, fontScale) }}
+      contentContainerStyle={styles.content}
+    >
+      <Stack gap="hair">
+        <Lettering centred numberOfLines={1}>
+          {label}
+        </Lettering>
+        <Lettering centred>
+          {`${nicknameOf(state, profileId)} · ${describeEnd(endsAt, today, clock)}`}
+        </Lettering>
       </Stack>
-    </Stack>
+      <HoldUp state={nowPlaying.state} />
+      {trackId ? (
+        <TrackName trackId={trackId} kind="heading" centred />
+      ) : (
+        <Lettering kind="heading" centred>
+          Looking for a track
+        </Lettering>
+      )}
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ title: { paddingTop: GAP.large } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "space-between", gap: GAP.small },
+});

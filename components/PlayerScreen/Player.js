@@ -1,38 +1,32 @@
-import { useNavigation } from "@react-navigation/native";
 import { useApp } from "../../context/AppContext";
+import { useWayBack } from "../../hooks/PlayerScreen/useWayBack";
 import { useEmitted } from "../../hooks/shared/useEmitted";
 import { useNowPlaying } from "../../hooks/shared/usePlayback";
-import ActionButton from "../../ui/ActionButton";
 import CardList from "../../ui/CardList";
-import EmptyState from "../../ui/EmptyState";
 import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import TrackCard from "../shared/TrackCard";
+import NothingPlaying from "./NothingPlaying";
 import NowPlaying from "./NowPlaying";
 import PlayerControls from "./PlayerControls";
 import SeekBar from "./SeekBar";
+import WayBackButton from "./WayBackButton";
 
 export default function Player() {
   const { engine } = useApp();
-  const navigation = useNavigation();
   const nowPlaying = useNowPlaying();
   const remaining = useEmitted(engine.events, engine.remaining);
+  const wayBack = useWayBack();
 
-  if (!nowPlaying) {
-    return (
-      <EmptyState icon="musical-notes-outline" title="Nothing is playing">
-        <ActionButton kind="main" onPress={() => navigation.popToTop()}>
-          Back to Home
-        </ActionButton>
-      </EmptyState>
-    );
-  }
+  if (!nowPlaying) return <NothingPlaying />;
   return (
-    <Page>
+    <Page footer={wayBack && <WayBackButton spot={wayBack} />}>
       <CardList
         items={remaining}
         keyOf={(id) => id}
-        renderRow={(id) => <TrackCard trackId={id} icon="musical-note-outline" />}
+        renderRow={(id) => (
+          <TrackCard trackId={id} icon="play-outline" onPress={() => engine.skipTo(id)} />
+        )}
         header={
           <>
             <NowPlaying nowPlaying={nowPlaying} />

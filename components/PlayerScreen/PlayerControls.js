@@ -7,31 +7,36 @@ import ButtonRow from "../../ui/ButtonRow";
 import GlyphButton from "../../ui/GlyphButton";
 import Stack from "../../ui/Stack";
 import PlayPauseButton from "../shared/PlayPauseButton";
+import StepButton from "./StepButton";
+
+const STEP_SECONDS = 30;
 
 export default function PlayerControls({ nowPlaying }) {
   const { engine } = useApp();
   return (
-    <Stack gap="large" style={styles.controls}>
+    <Stack gap="medium" style={styles.controls}>
       <View style={styles.discs}>
+        <StepButton seconds={-STEP_SECONDS} />
         <GlyphButton
-          disc={64}
+          disc={52}
           icon="play-skip-back"
           label="Previous track"
           onPress={() => engine.previous()}
         />
-        <PlayPauseButton disc={88} nowPlaying={nowPlaying} />
+        <PlayPauseButton disc={78} nowPlaying={nowPlaying} />
         <GlyphButton
-          disc={64}
+          disc={52}
           icon="play-skip-forward"
           label="Next track"
           onPress={() => engine.next()}
         />
+        <StepButton seconds={STEP_SECONDS} />
       </View>
-      <ButtonRow align="center">
-        <ActionButton icon="refresh-outline" onPress={() => engine.restart()}>
+      <ButtonRow>
+        <ActionButton icon="refresh-outline" style={styles.wide} onPress={() => engine.restart()}>
           Restart
         </ActionButton>
-        <ActionButton icon="stop-outline" onPress={() => engine.stop()}>
+        <ActionButton icon="stop-outline" style={styles.wide} onPress={() => engine.stop()}>
           {stopLabel(nowPlaying.kind)}
         </ActionButton>
       </ButtonRow>
@@ -40,6 +45,7 @@ export default function PlayerControls({ nowPlaying }) {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingBottom: GAP.gutter },
-  discs: { flexDirection: "row", alignItems: "center", justifyContent: "space-evenly" },
+  controls: { paddingBottom: GAP.tight },
+  discs: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  wide: { flexGrow: 1 },
 });

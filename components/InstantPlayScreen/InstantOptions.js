@@ -1,15 +1,24 @@
 import { Divider } from "react-native-paper";
+import { windowMinutes } from "../../rules/occurrences";
 import ButtonRow from "../../ui/ButtonRow";
 import Cell from "../../ui/Cell";
 import Field from "../../ui/Field";
 import Lettering from "../../ui/Lettering";
 import Strip from "../../ui/Strip";
 import ToggleRow from "../../ui/ToggleRow";
+import { formatCount } from "../../utils/format";
 import NicknameChips from "../shared/NicknameChips";
 import OrderField from "../shared/OrderField";
 import TimeField from "../shared/TimeField";
 
 const TABS = { tracks: "Tracks", schedule: "From schedule" };
+
+function describeLength({ form, schedule, canContinue }) {
+  if (form.endMinute !== null) return "The list loops until then.";
+  if (!canContinue) return "Without one, the list plays once.";
+  const usual = formatCount(windowMinutes(schedule), "minute");
+  return `Without one, it continues for ${usual}, or plays once from the top.`;
+}
 
 export default function InstantOptions({ instant }) {
   const { form, change } = instant;
@@ -26,7 +35,7 @@ export default function InstantOptions({ instant }) {
       <OrderField value={form.order} onChange={(order) => change({ order })} />
       <ToggleRow
         label="Set an end time"
-        note={hasEnd ? "The list loops until then." : "Without one, the list plays once."}
+        note={describeLength(instant)}
         value={hasEnd}
         onChange={instant.setHasEnd}
       />

@@ -1,13 +1,11 @@
 import { useInstantPlay } from "../../hooks/InstantPlayScreen/useInstantPlay";
-import ActionButton from "../../ui/ActionButton";
 import ConfirmDialog from "../../ui/ConfirmDialog";
-import Lettering from "../../ui/Lettering";
 import Page from "../../ui/Page";
 import ProblemText from "../../ui/ProblemText";
-import { formatCount } from "../../utils/format";
 import TrackChecklist from "../shared/TrackChecklist";
 import InstantOptions from "./InstantOptions";
 import ScheduleChoice from "./ScheduleChoice";
+import StartButtons from "./StartButtons";
 
 export default function InstantPlay() {
   const instant = useInstantPlay();
@@ -19,15 +17,7 @@ export default function InstantPlay() {
       footer={
         <>
           <ProblemText>{instant.problem}</ProblemText>
-          {form.tab === "tracks" && ticked.size > 0 && (
-            <Lettering
-              centred
-              aria-live="polite"
-            >{`${formatCount(ticked.size, "track")} ticked`}</Lettering>
-          )}
-          <ActionButton kind="main" icon="play" onPress={instant.start}>
-            Start
-          </ActionButton>
+          <StartButtons instant={instant} />
         </>
       }
     >
@@ -37,7 +27,8 @@ export default function InstantPlay() {
         <ScheduleChoice
           header={header}
           chosenId={form.scheduleId}
-          onChoose={({ id, profileId, order }) => change({ scheduleId: id, profileId, order })}
+          canContinue={instant.canContinue}
+          onChoose={(scheduleId) => change({ scheduleId })}
         />
       )}
       {instant.isAsking && (
@@ -46,7 +37,7 @@ export default function InstantPlay() {
           title={instant.endsTomorrow ? "Play until tomorrow?" : "Play for that long?"}
           message={`The end time is about ${instant.hoursToEnd} hours away.`}
           confirmLabel="Play"
-          onConfirm={instant.play}
+          onConfirm={instant.confirm}
           onCancel={instant.stopAsking}
         />
       )}

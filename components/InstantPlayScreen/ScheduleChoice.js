@@ -1,16 +1,15 @@
 import { useNicknameFilter } from "../../hooks/shared/useNicknameFilter";
 import { useStored } from "../../hooks/shared/useStored";
-import { nicknameOf, scheduleTitle, trackIdsOf } from "../../storage/queries";
 import CardList from "../../ui/CardList";
 import EmptyState from "../../ui/EmptyState";
-import RowCard from "../../ui/RowCard";
-import { formatCount, formatWeekdays } from "../../utils/format";
+import ScheduleOption from "./ScheduleOption";
 
-export default function ScheduleChoice({ header, chosenId, onChoose }) {
-  const state = useStored();
+/** Every schedule, with those of the nickname chosen on Home first. */
+export default function ScheduleChoice({ header, chosenId, canContinue, onChoose }) {
+  const schedules = new Set([...useNicknameFilter().schedules, ...useStored().schedules]);
   return (
     <CardList
-      items={useNicknameFilter().schedules}
+      items={[...schedules]}
       header={header}
       empty={
         <EmptyState
@@ -20,14 +19,11 @@ export default function ScheduleChoice({ header, chosenId, onChoose }) {
         />
       }
       renderRow={(schedule) => (
-        <RowCard
-          role="radio"
-          aria-checked={schedule.id === chosenId}
-          icon={schedule.id === chosenId ? "radio-button-on" : "radio-button-off"}
-          title={scheduleTitle(state, schedule)}
-          subtitle={`${nicknameOf(state, schedule.profileId)} · ${formatWeekdays(schedule.weekdays)}`}
-          figure={formatCount(trackIdsOf(state, schedule.id).length, "track")}
-          onPress={() => onChoose(schedule)}
+        <ScheduleOption
+          schedule={schedule}
+          isChosen={schedule.id === chosenId}
+          showsPlace={canContinue && schedule.id === chosenId}
+          onPress={() => onChoose(schedule.id)}
         />
       )}
     />

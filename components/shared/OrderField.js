@@ -1,10 +1,9 @@
 import ChoiceChips from "../../ui/ChoiceChips";
 import Field from "../../ui/Field";
 
-const ORDERS = [
-  { value: "sequential", label: "Sequential" },
-  { value: "random", label: "Random" },
-];
+export const ORDER_NAMES = { sequential: "Sequential", random: "Random" };
+
+const ORDERS = Object.entries(ORDER_NAMES).map(([value, label]) => ({ value, label }));
 
 export default function OrderField({ value, onChange }) {
   return (

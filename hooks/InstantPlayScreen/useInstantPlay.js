@@ -4,6 +4,7 @@ import { DAY_MINUTES, HOUR_MS } from "../../constants/time";
 import { useApp } from "../../context/AppContext";
 import { dateAt, minuteAt, nextInstantAt } from "../../rules/calendar";
 import { trackIdsOf } from "../../storage/queries";
+import { byId } from "../../utils/rows";
 import { useSubmit } from "../shared/useEdit";
 import { useNicknameFilter } from "../shared/useNicknameFilter";
 import { useMinute } from "../shared/usePlayback";
@@ -19,41 +20,58 @@ export function useInstantPlay() {
   const now = useMinute();
   const { likelyProfileId } = useNicknameFilter();
   const { submit, refusal, clearRefusal } = useSubmit();
-  const [isAsking, setIsAsking] = useState(false);
+  const [askedWay, setAskedWay] = useState(null);
   const [ticked, setTicked] = useState(new Set());
-  const [form, setForm] = useState({
+  // A schedule fills in the nickname and the order only while they are null.
+  const [chosen, setChosen] = useState({
     tab: "tracks",
     scheduleId: null,
     profileId: likelyProfileId,
-    order: "sequential",
+    order: null,
     endMinute: null,
   });
+  const schedule = chosen.tab === "schedule" ? byId(state.schedules).get(chosen.scheduleId) : null;
+  const form = {
+    ...chosen,
+    profileId: chosen.profileId ?? schedule?.profileId ?? null,
+    order: chosen.order ?? schedule?.order ?? "sequential",
+  };
   const endsAt =
     form.endMinute === null ? null : nextInstantAt(form.endMinute, now, clock.offsetAt);
 
   function change(fields) {
     clearRefusal();
-    setForm((current) => ({ ...current, ...fields }));
+    setChosen((current) => ({ ...current, ...fields }));
   }
 
-  async function play() {
-    setIsAsking(false);
+  function request(engine, way) {
+    if (way === "continue") return engine.continueNow(form);
     const trackIds = form.tab === "tracks" ? [...ticked] : trackIdsOf(state, form.scheduleId);
-    if (await submit(({ engine }) => engine.playNow({ ...form, trackIds })))
-      navigation.replace("Player");
+    return engine.playNow({ ...form, trackIds });
   }
+
+  async function play(way) {
+    setAskedWay(null);
+    if (await submit(({ engine }) => request(engine, way))) navigation.replace("Player");
+  }
+
+  const start = (way) =>
+    endsAt - clock.now() > ASKS_FIRST_BEYOND_MS ? setAskedWay(way) : play(way);
 
   return {
     form,
     change,
     ticked,
-    play,
-    isAsking,
+    schedule,
+    canContinue: schedule?.profileId === form.profileId && schedule.order === form.order,
+    isAsking: Boolean(askedWay),
     problem: refusal?.message,
     endsTomorrow: endsAt !== null && dateAt(endsAt, clock.offsetAt) !== dateAt(now, clock.offsetAt),
     hoursToEnd: Math.round((endsAt - now) / HOUR_MS),
-    stopAsking: () => setIsAsking(false),
-    start: () => (endsAt - clock.now() > ASKS_FIRST_BEYOND_MS ? setIsAsking(true) : play()),
+    stopAsking: () => setAskedWay(null),
+    confirm: () => play(askedWay),
+    startFromTop: () => start("fromTop"),
+    continueNow: () => start("continue"),
 
     changeTicks(update) {
       clearRefusal();

@@ -39,6 +39,7 @@ function headerOptions({ navigation }) {
 }
 
 function editorOptions({ route }) {
+  if (route.params.anotherTimeFor) return { title: "Another time" };
   return { title: route.params.scheduleId ? "Edit schedule" : "New schedule" };
 }
 

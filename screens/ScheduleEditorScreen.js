@@ -1,5 +1,5 @@
 import ScheduleEditor from "../components/ScheduleEditorScreen/ScheduleEditor";
 
 export default function ScheduleEditorScreen({ route }) {
-  return <ScheduleEditor scheduleId={route.params.scheduleId} date={route.params.date} />;
+  return <ScheduleEditor params={route.params} />;
 }

@@ -1,6 +1,7 @@
 // A draft is what the editor holds: a schedule's fields, its `trackIds`, the id of a schedule
 // that it `sharesWith` or null, and the `placeMoves` (see rules/moves.js) to make on saving.
-import { MONDAY_TO_FRIDAY } from "../constants/time";
+import { EVERY_DAY, MONDAY_TO_FRIDAY } from "../constants/time";
+import { weekdayBit } from "../rules/calendar";
 import { movePlace } from "../rules/moves";
 import { isRandom, spotOf, START_OF_LIST } from "../rules/place";
 import { byId } from "../utils/rows";
@@ -32,6 +33,30 @@ export function draftOf(state, scheduleId) {
     trackIds: schedule ? trackIdsOf(state, scheduleId) : [],
     sharesWith: (schedule && sharersOf(state, schedule)[0]?.id) ?? null,
     placeMoves: [],
+  };
+}
+
+/** A new schedule that plays on `date`, if one is given. */
+export function draftForDate(state, date) {
+  const draft = draftOf(state);
+  return !date || draft.weekdays & weekdayBit(date)
+    ? draft
+    : { ...draft, weekdays: weekdayBit(date) };
+}
+
+/** A new schedule that shares a stored one's list, on the days that the list does not play yet. */
+export function draftForAnotherTime(state, scheduleId) {
+  const schedule = byId(state.schedules).get(scheduleId);
+  const freeDays = sharersOf(state, schedule).reduce(
+    (days, { weekdays }) => days & ~weekdays,
+    EVERY_DAY & ~schedule.weekdays,
+  );
+  return {
+    ...draftOf(state, scheduleId),
+    id: undefined,
+    sharesWith: scheduleId,
+    weekdays: freeDays || schedule.weekdays,
+    enabled: true,
   };
 }
 

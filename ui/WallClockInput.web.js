@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { PALETTE } from "../constants/palette";
 import { GAP } from "../constants/spacing";
 import { TYPE_SIZE } from "../constants/typeSizes";
@@ -6,8 +7,15 @@ import { INPUT_LOOK } from "./TextField";
 
 export default function WallClockInput({ label, mode, value, onChange }) {
   const text = formatDate(value, mode === "time" ? "HH:mm" : "YYYY-MM-DD");
+  const input = useRef(null);
+
+  useEffect(() => {
+    if (input.current !== document.activeElement) input.current.value = text;
+  }, [text]);
+
   return (
     <input
+      ref={input}
       type={mode}
       aria-label={label}
       // Uncontrolled, so that a half-typed value is not put back under the user's fingers.

@@ -7,11 +7,13 @@ import ButtonRow from "../../ui/ButtonRow";
 import ConfirmDialog from "../../ui/ConfirmDialog";
 import Page from "../../ui/Page";
 import ProblemText from "../../ui/ProblemText";
+import DeleteDialog from "./DeleteDialog";
 import ScheduleFields from "./ScheduleFields";
 import TrackOrder from "./TrackOrder";
 
-export default function ScheduleEditor({ scheduleId, date }) {
-  const editor = useScheduleDraft({ scheduleId, date });
+export default function ScheduleEditor({ params }) {
+  const { scheduleId } = params;
+  const editor = useScheduleDraft(params);
   const { listRef, track } = useScrollToProblem(editor.refusal);
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -40,15 +42,13 @@ export default function ScheduleEditor({ scheduleId, date }) {
     >
       <TrackOrder
         listRef={listRef}
-        trackIds={editor.draft.trackIds}
+        draft={editor.draft}
         onChange={editor.change}
         header={<ScheduleFields editor={editor} track={track} />}
       />
       {isDeleting && (
-        <ConfirmDialog
-          title="Delete this schedule?"
-          message="Its place is forgotten. Its tracks and listening history stay."
-          confirmLabel="Delete"
+        <DeleteDialog
+          scheduleId={scheduleId}
           onConfirm={confirmDelete}
           onCancel={() => setIsDeleting(false)}
         />

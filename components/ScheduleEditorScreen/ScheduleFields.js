@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { GAP } from "../../constants/spacing";
 import { useApp } from "../../context/AppContext";
+import ActionButton from "../../ui/ActionButton";
 import ButtonRow from "../../ui/ButtonRow";
 import Field from "../../ui/Field";
 import Lettering from "../../ui/Lettering";
@@ -11,12 +12,14 @@ import NicknameChips from "../shared/NicknameChips";
 import OrderField from "../shared/OrderField";
 import TimeField from "../shared/TimeField";
 import ChooseTracks from "./ChooseTracks";
-import NextUp from "./NextUp";
+import PlaceCard from "./PlaceCard";
+import SharingCard from "./SharingCard";
 import WeekdayToggles from "./WeekdayToggles";
 
 export default function ScheduleFields({ editor, track }) {
   const { ringer } = useApp().device;
   const { draft, change, problemWith } = editor;
+  const hasTracks = draft.trackIds.length > 0;
   const set = (name) => (value) => change({ [name]: value });
   const watched = (field) => ({ problem: problemWith(field), onLayout: track(field) });
 
@@ -47,23 +50,31 @@ export default function ScheduleFields({ editor, track }) {
         <ChooseTracks trackIds={draft.trackIds} onChange={set("trackIds")} />
       </Field>
       <OrderField value={draft.order} onChange={set("order")} />
+      <SharingCard draft={draft} other={editor.possiblePartner} onChange={editor.setSharing} />
+      {hasTracks && (
+        <ActionButton icon="add-outline" onPress={editor.addAnotherTime}>
+          {editor.needsSaving ? "Save and add another time" : "Add another time"}
+        </ActionButton>
+      )}
       <Stack gap="hair">
         <ToggleRow
           label="Skip holidays"
           value={draft.skipHolidays}
           onChange={set("skipHolidays")}
         />
-        {ringer.isReadable && (
-          <ToggleRow
-            label="Play in silent mode"
-            note="Do Not Disturb counts as silent."
-            value={draft.playInSilent}
-            onChange={set("playInSilent")}
-          />
-        )}
+        <ToggleRow
+          label="Play in silent mode"
+          note={
+            ringer.isReadable
+              ? "Do Not Disturb counts as silent."
+              : "Applies on Android only. Here, a schedule plays either way."
+          }
+          value={draft.playInSilent}
+          onChange={set("playInSilent")}
+        />
         <ToggleRow label="Enabled" value={draft.enabled} onChange={set("enabled")} />
       </Stack>
-      {draft.trackIds.length > 0 && <NextUp draft={draft} onChange={set("placeMoves")} />}
+      {hasTracks && <PlaceCard draft={draft} onChange={set("placeMoves")} />}
     </Stack>
   );
 }

@@ -52,7 +52,7 @@ export default function TrackActions({ trackId, trackIds, onChange, onClose }) {
           icon="bookmark-outline"
           onPress={() => finishWith({ placeMoves: [{ type: "setTrack", trackId: moved[0] }] })}
         >
-          Play this next
+          Set the place here
         </ActionButton>
         <MoveButtons
           moves={movesOf(trackIds, moved, isGroup ? runOf : undefined)}

@@ -1,40 +1,34 @@
 import { useCallback, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { GAP } from "../../constants/spacing";
-import { useStored } from "../../hooks/shared/useStored";
-import GlyphButton from "../../ui/GlyphButton";
-import { byId } from "../../utils/rows";
-import TrackCard from "../shared/TrackCard";
+import { usePreview } from "../../hooks/ScheduleEditorScreen/usePreview";
 import TrackActions from "./TrackActions";
+import TrackRow from "./TrackRow";
 
 const keyOf = (id) => id;
 
 /** The schedule's tracks, to drag into order. It also scrolls the form, which is its `header`. */
-export default function TrackOrder({ listRef, trackIds, onChange, header }) {
-  const library = byId(useStored().tracks);
+export default function TrackOrder({ listRef, draft, onChange, header }) {
+  const { trackIds } = draft;
+  const { markedId, mark } =
+    usePreview(draft, ({ trackId, isPlaying }) => ({
+      markedId: trackId,
+      mark: isPlaying ? "now" : "next",
+    })) ?? {};
   const [chosenId, setChosenId] = useState(null);
 
   const renderItem = useCallback(
     ({ item, drag, isActive }) => (
-      <View style={styles.row}>
-        <TrackCard
-          trackId={item}
-          {...(isActive && { tone: "active" })}
-          onPress={() => setChosenId(item)}
-          trailing={
-            <View style={styles.handle}>
-              <GlyphButton
-                icon="reorder-three-outline"
-                label={`Drag ${library.get(item)?.displayTitle ?? "track"}`}
-                onPressIn={drag}
-              />
-            </View>
-          }
-        />
-      </View>
+      <TrackRow
+        trackId={item}
+        mark={item === markedId && mark}
+        isDragged={isActive}
+        onDrag={drag}
+        onPress={() => setChosenId(item)}
+      />
     ),
-    [library],
+    [markedId, mark],
   );
 
   return (
@@ -70,7 +64,4 @@ export default function TrackOrder({ listRef, trackIds, onChange, header }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { padding: GAP.gutter },
-  // Otherwise a browser takes a touch on the handle for a scroll, and cancels the drag.
-  handle: Platform.select({ web: { touchAction: "none" }, default: {} }),
-  row: { paddingBottom: GAP.small },
 });

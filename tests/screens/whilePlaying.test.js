@@ -33,6 +33,23 @@ test("while audio plays, the position redraws and no card does", async () => {
   expect(drawCard).toHaveBeenCalled();
 });
 
+test("nor does the card of a list that is continued, or of a time that shares it", async () => {
+  const family = await familyWith();
+  await family.editAt("05:00", {
+    name: "Again",
+    start: "20:00",
+    end: "20:20",
+    sharesWith: "Story",
+  });
+  await family.at("06:00", "continueNow", { name: "Story" });
+  const user = await showApp(family);
+  await user.waitUntil("06:01:05");
+  expect(screen.getAllByText("Now: a1")).toHaveLength(2);
+  const drawCard = jest.spyOn(RowCardModule, "default");
+  for (let second = 10; second <= 50; second += 5) await user.waitUntil(`06:01:${second}`);
+  expect(drawCard).not.toHaveBeenCalled();
+});
+
 test.each([true, false])(
   "ads go on Home and Stats and never on the Player (consent: %s)",
   async (consent) => {

@@ -46,11 +46,9 @@ export function describePlace(state, list, schedule, { namesRandomTrack, isPlayi
   const positionMs = positionIn(list) - (isPlaying ? positionIn(list) % MINUTE_MS : 0);
   const progress = progressOf(list, positionMs, (trackId) => durationOf(state, trackId));
   const namesTrack = trackAt(list, 0) && (!isRandom(list) || namesRandomTrack || isPlaying);
-  const place = {
+  return {
     ...(namesTrack && trackWords(state, list, isPlaying)),
     ...(isRandom(list) ? randomWords(progress) : sequentialWords(progress, schedule)),
     fraction: progress.fraction,
   };
-  // The editor still asks for one line of text.
-  return "startMinute" in schedule ? place : [place.track?.text, place.howFar].join("\n");
 }

@@ -1,7 +1,28 @@
+import { SECOND_MS } from "../constants/time";
+
 const HAVE_FUTURE_DATA = 3;
 
 // By playlist: its audio element as last seen, whether that `hasEnded`, and how it came to be current.
 const lastSeen = new WeakMap();
+
+// By audio element: the `seconds` that it had last played to or been sent to, and when.
+const lastPositions = new WeakMap();
+
+function followPosition(media) {
+  const note = () =>
+    lastPositions.set(media, { seconds: media.currentTime, uptimeMs: performance.now() });
+  media.addEventListener("seeking", note);
+  media.addEventListener("timeupdate", () => media.ended || note());
+  note();
+}
+
+/** At the end Chromium leaps to the duration, which for a raw .aac is a guess that can be hours out. */
+function positionOf(media) {
+  if (!lastPositions.has(media)) followPosition(media);
+  if (!media.ended) return media.currentTime;
+  const { seconds, uptimeMs } = lastPositions.get(media);
+  return Math.min(media.currentTime, seconds + (performance.now() - uptimeMs) / SECOND_MS);
+}
 
 function cameByRunningOut(playlist, media) {
   const last = lastSeen.get(playlist);
@@ -21,6 +42,7 @@ export function readPlaylist(playlist) {
   const media = playlist._currentMedia;
   return {
     ...status,
+    currentTime: positionOf(media),
     playing: !media.error && (media.ended ? status.playing : !media.paused),
     playWhenReady: media.ended || media.error ? undefined : !media.paused,
     didAutoAdvance: cameByRunningOut(playlist, media),

@@ -169,7 +169,7 @@ function actionsOn(page) {
 
     /** Reloads once the session that just ended has been stored. */
     async reloadWhenIdle() {
-      while ((await page.evaluate(() => window.probe.stored("Live"))) !== "null") {
+      while ((await page.evaluate(() => window.probe.stored("OpenSession"))) !== "[]") {
         await page.waitForTimeout(50);
       }
       await page.reload();

@@ -82,6 +82,7 @@ export function createPhone({ from, zone = "Asia/Seoul", seed = 1, stored, ...se
     alarmClocksRung: [],
     nextAlarmShown: () => phone.wakeSystem.nextAlarmShown(),
     serviceStarts: 0,
+    tasksLost: [],
     playlistsBuilt: 0,
     longestQueue: 0,
     holidayFileReads: 0,

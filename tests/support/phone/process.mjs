@@ -35,6 +35,7 @@ export function createProcess(phone, { onScreen }) {
       phone.serviceStarts += 1;
       if (phone.tasksToLose > 0) {
         phone.tasksToLose -= 1;
+        phone.tasksLost.push({ at: timeline.now });
         process.lostTasks += 1;
         return;
       }

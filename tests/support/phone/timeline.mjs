@@ -17,6 +17,8 @@ export function createTimeline(start) {
       if (index >= 0) pending.splice(index, 1);
     },
 
+    nextInstant: () => pending[0].at,
+
     hasDueNow() {
       return pending[0]?.at <= this.now;
     },

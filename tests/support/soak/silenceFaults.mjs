@@ -1,0 +1,116 @@
+// Silence that should not have been: with nothing in the way, or for two minutes without a word.
+import { MINUTE, ownerOf, SECOND, TRACKS } from "./plans.mjs";
+import { between, firstIndex, gapsIn, lengthOf } from "./stretches.mjs";
+
+const WORDLESS_MS = 2 * MINUTE;
+const BACK_AFTER_CRASH_MS = 3 * MINUTE;
+const BACK_AFTER_BOOT_MS = 2 * MINUTE;
+const LOOKS_OFTEN_FOR_MS = 5 * MINUTE;
+const [OFTEN_MS, SELDOM_MS] = [30 * SECOND, 5 * MINUTE];
+const HALF_HEARD_SECONDS = 30;
+const HALF_HEARD_RETRY_MS = 16 * SECOND;
+// A stall can be told from a slow load only by waiting, and the file gets a second try.
+const STALL_MS = 45 * SECOND;
+// The end of a call is polled for, and a change of clock takes a second to reach a closed app.
+const NOTICING_MS = 1100;
+// A damaged track is loaded twice at the damage and once past it, and then comes the next track.
+const MOST_LOADS_IN_A_ROW = 4;
+
+const PRESSES_OF_PLAY = ["play", "tapPrompt"];
+
+const isGone = (world) => (track) => world.goneTracks.includes(track);
+export const hasNoFiles = ({ window, world }) => window.schedule.tracks.every(isGone(world));
+
+/** Gives each span the instants until which the app may be `closed`, or `looking` for files. */
+function withDelays(spans) {
+  let [crashedUntil, bootingUntil, lookingUntil, goneSince] = [0, 0, 0, null];
+  return spans.map((span, index) => {
+    const { from, entry, window, occurrence } = span;
+    if (entry?.crashed) crashedUntil = from + BACK_AFTER_CRASH_MS;
+    if (entry?.do === "powerOn") bootingUntil = from + BACK_AFTER_BOOT_MS;
+    if (entry?.do === "openApp") [crashedUntil, bootingUntil, lookingUntil] = [0, 0, 0];
+    if (from === window?.start && !entry) crashedUntil = 0;
+
+    if (occurrence && occurrence !== spans[index - 1]?.occurrence) {
+      const hasFailedBefore = occurrence.spans.some((one) => one.from < from && hasNoFiles(one));
+      [lookingUntil, goneSince] = [hasFailedBefore ? from + OFTEN_MS : 0, null];
+    }
+    if (window && hasNoFiles(span)) goneSince ??= from;
+    else if (window && goneSince !== null) {
+      lookingUntil = from + (from - goneSince < LOOKS_OFTEN_FOR_MS ? OFTEN_MS : SELDOM_MS);
+      goneSince = null;
+    }
+    return { ...span, closedUntil: Math.max(crashedUntil, bootingUntil), lookingUntil };
+  });
+}
+
+const isDue = ({ window, hold, isUnsure, world }) =>
+  Boolean(window) && !hold && !isUnsure && world.isOn && !world.inCall;
+
+function isObstructed(span) {
+  const { entry, world } = span;
+  const isHeldByOtherApp = world.inCommunication || world.isFocusTaken;
+  return hasNoFiles(span) || (isHeldByOtherApp && !PRESSES_OF_PLAY.includes(entry?.do));
+}
+
+function followsStall({ from }, name, { heard, log }) {
+  let index = firstIndex(heard, (one) => one.from >= from) - 1;
+  while (index >= 0 && ownerOf(heard[index].track) !== name) index -= 1;
+  const last = heard[index];
+  const endedAt = last && last.offset + lengthOf(last) / SECOND;
+  return log.some(
+    ({ track, flaw }) => track === last?.track && Math.abs(flaw?.stallsAt - endedAt) < 0.01,
+  );
+}
+
+/** How long the speaker may take to get going. `nearby` are this span and those just before it. */
+function patienceMs(span, nearby) {
+  const most = (field) => Math.max(...nearby.map(({ world }) => world[field]));
+  const isWorthWaitingFor = (track) =>
+    TRACKS[track] > HALF_HEARD_SECONDS && nearby.some(({ world }) => isGone(world)(track));
+  const retryMs = span.window.schedule.tracks.some(isWorthWaitingFor) ? HALF_HEARD_RETRY_MS : 0;
+  // A list that has not been read yet waits for the write that is under way.
+  return NOTICING_MS + MOST_LOADS_IN_A_ROW * most("loadingMs") + most("writeMs") + retryMs;
+}
+
+function needlessSilences(spans, life) {
+  return spans.flatMap((span, index) => {
+    if (!isDue(span) || isObstructed(span)) return [];
+    const { name } = span.occurrence;
+    const nearby = spans
+      .slice(Math.max(0, index - 10), index + 1)
+      .filter(({ until }) => until > span.from - 30 * SECOND);
+    const from = Math.max(span.from, span.closedUntil, span.lookingUntil);
+    const overMs = (gap) => lengthOf(gap) - patienceMs(span, nearby);
+    return gapsIn(life.heard, from, span.until)
+      .filter((gap) => overMs(gap) > 0)
+      .filter((gap) => overMs(gap) > STALL_MS || !followsStall(gap, name, life))
+      .map((gap) => ({ at: gap.from, text: `${name} was silent for ${lengthOf(gap)} ms` }));
+  });
+}
+
+/** A notice stands for the rest of the silence that it was posted in. */
+function wordlessSilences(spans, { heard, phone }) {
+  const faults = [];
+  let silence = null;
+  for (const span of spans) {
+    if (!isDue(span)) continue;
+    const { occurrence } = span;
+    for (const gap of gapsIn(heard, span.from, span.until)) {
+      const goesOn = silence?.until === gap.from && silence.occurrence === occurrence;
+      silence = { ...gap, occurrence, ...(goesOn && { from: silence.from }) };
+      const dueBy = Math.max(silence.from + WORDLESS_MS, span.closedUntil);
+      if (gap.until <= dueBy) continue;
+      const soundEnd = heard[firstIndex(heard, ({ from }) => from >= gap.from) - 1]?.until ?? 0;
+      const since = Math.max(soundEnd, occurrence.spans[0].from);
+      if (between(phone.notices, since, Math.max(dueBy, gap.from)).length > 0) continue;
+      faults.push({ at: silence.from, text: `${occurrence.name} was silent without a word` });
+    }
+  }
+  return faults;
+}
+
+export function silenceFaults(life) {
+  const spans = withDelays(life.spans);
+  return [...needlessSilences(spans, life), ...wordlessSilences(spans, life)];
+}

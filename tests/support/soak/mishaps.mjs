@@ -111,6 +111,8 @@ const OF_OTHER_APPS = {
   call: ({ dice }) => inTurn(dice, 3 * MINUTE, ["callStart"], ["callEnd"]),
   briefLoss: ({ dice }) => inTurn(dice, dice.any([MINUTE, 4 * MINUTE]), BRIEF_LOSS, ["focusBack"]),
   lastingLoss: ({ dice }) => inTurn(dice, MINUTE, LASTING_LOSS, ["focusBack"], ["play"]),
+  playInBriefLoss: ({ dice }) =>
+    inTurn(dice, MINUTE, BRIEF_LOSS, [dice.any(["play", "tapPrompt"])], ["focusBack"]),
   killInBriefLoss: ({ dice }) => inTurn(dice, 15 * SECOND, BRIEF_LOSS, ["kill"], ["focusBack"]),
   lastingLossInCall: ({ dice }) =>
     inTurn(dice, 20 * SECOND, ["callStart"], LASTING_LOSS, ["callEnd"]),

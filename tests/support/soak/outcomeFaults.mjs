@@ -55,11 +55,10 @@ function fittingResults(occurrence, heardMs) {
 
 function faultOf(occurrence, versions, { phone, heard, log }) {
   const { spans, reconsideredAt = 0 } = occurrence;
+  const last = spans.at(-1);
   if (!versions) {
-    return spans.some(({ hold }) => hold !== "skipped") ||
-      spans.at(-1).until === spans.at(-1).window.end
-      ? "has no outcome"
-      : undefined;
+    const wasDue = spans.some(({ hold }) => hold !== "skipped") || last.until === last.window.end;
+    return wasDue && !occurrence.isUnsure ? "has no outcome" : undefined;
   }
   const { result, heardMs } = versions.at(-1);
   const crashes = crashesOf(occurrence, log);
@@ -73,9 +72,8 @@ function faultOf(occurrence, versions, { phone, heard, log }) {
   if (!fittingResults(occurrence, heardMs).includes(result)) {
     return `says "${result}" after ${heardMs} ms of sound`;
   }
-  const lateChanges = versions
-    .slice(1)
-    .filter(({ madeAfter }) => madeAfter > Math.max(spans.at(-1).until, reconsideredAt));
+  const overAt = Math.max(last.until + overrunMs(last.until, phone), reconsideredAt);
+  const lateChanges = versions.slice(1).filter(({ madeAfter }) => madeAfter > overAt);
   // A session that crashed is filed by the next start.
   if (lateChanges.length > Math.min(1, crashes.length)) {
     return `changed after its end: ${versions.map((one) => `${one.result} ${one.heardMs}`)}`;

@@ -153,8 +153,10 @@ export function retell({ phone, log }, heard) {
   }
 
   /** The occurrence that a skip, or its undoing, is about. After its end, neither does anything. */
-  function stillToEnd({ name, date, askedAt }) {
+  function stillToEnd({ name, date, askedAt, at }) {
     const own = windowOn(world.schedules[name], date, world);
+    // Slow storage carried the request past the end.
+    if (askedAt < own?.end && own.end <= at) doubt({ name, date });
     return own?.end > askedAt ? knownOccurrence(own) : undefined;
   }
 

@@ -33,13 +33,15 @@ const BEYOND_SCENARIOS = {
   },
 };
 
-/** What the listener can see and hear: the session's notification, and the state of the speaker. */
+/** What the listener can see and hear: notifications, the next alarm, and the speaker. */
 export function glanceAt(phone) {
   const { title, buttons = [] } = phone.sessionNotice ?? {};
   const playlists = [...(phone.process?.audio.playlists ?? [])];
   return {
     session: buttons.length > 0 && { name: title, isInstant: buttons.includes("Stop") },
     isSounding: playlists.some((one) => one.isPlaying),
+    hasService: phone.serviceIsRunning(),
+    nextAlarm: phone.nextAlarmShown(),
     hasFocus: playlists.some((one) => one.wantsToPlay || one.resumesWithFocus),
   };
 }

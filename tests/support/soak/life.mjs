@@ -75,5 +75,5 @@ export async function liveRandomDays(days, seed) {
     }
     phone.keyValue.reads.length = 0;
   }
-  return { phone, log, outcomes: writes.outcomes() };
+  return { phone, log, outcomes: writes.outcomes(), badges: writes.badges };
 }

@@ -22,13 +22,16 @@ const isGone = (world) => (track) => world.goneTracks.includes(track);
 export const hasNoFiles = ({ window, world }) => window.schedule.tracks.every(isGone(world));
 
 /** Gives each span the instants until which the app may be `closed`, or `looking` for files. */
-function withDelays(spans) {
+function withDelays({ spans, phone }) {
   let [crashedUntil, bootingUntil, lookingUntil, goneSince] = [0, 0, 0, null];
   return spans.map((span, index) => {
     const { from, entry, window, occurrence } = span;
     if (entry?.crashed) crashedUntil = from + BACK_AFTER_CRASH_MS;
     if (entry?.do === "powerOn") bootingUntil = from + BACK_AFTER_BOOT_MS;
     if (entry?.do === "openApp") [crashedUntil, bootingUntil, lookingUntil] = [0, 0, 0];
+    // No alarm backs up a service that was started from the screen, so the watchdog must.
+    if (entry?.do === "openApp" && between(phone.tasksLost, from, from).length > 0)
+      crashedUntil = from + BACK_AFTER_CRASH_MS;
     if (from === window?.start && !entry) crashedUntil = 0;
 
     if (occurrence && occurrence !== spans[index - 1]?.occurrence) {
@@ -111,6 +114,6 @@ function wordlessSilences(spans, { heard, phone }) {
 }
 
 export function silenceFaults(life) {
-  const spans = withDelays(life.spans);
+  const spans = withDelays(life);
   return [...needlessSilences(spans, life), ...wordlessSilences(spans, life)];
 }

@@ -125,9 +125,9 @@ export function retell({ phone, log }, heard) {
   }
 
   /** A window that is open before and after an edit is the same occurrence, on whichever date. */
-  function carryOver({ at, schedule: { name }, world: edited }) {
+  function carryOver({ askedAt, schedule: { name }, world: edited }) {
     const [before, after] = [world, edited].map((one) =>
-      openWindows(at, one).find(({ schedule }) => schedule.name === name),
+      openWindows(askedAt, one).find(({ schedule }) => schedule.name === name),
     );
     if (!before || !after || before.start === after.start) return;
     const [oldDay, newDay] = [before, after].map(({ date }) => dayOf({ name, date }));

@@ -1,6 +1,8 @@
 // Judges a life from life.mjs by what the speaker played, with none of the app's code.
 import { heardOn, storedSessions, storedValue } from "../phone/scenario.mjs";
+import { leftoverFaults } from "./leftoverFaults.mjs";
 import { mayLoseMs, outcomeFaults } from "./outcomeFaults.mjs";
+import { placeFaults } from "./placeFaults.mjs";
 import { roundFaults } from "./roundFaults.mjs";
 import { silenceFaults } from "./silenceFaults.mjs";
 import { soundFaults } from "./soundFaults.mjs";
@@ -8,7 +10,14 @@ import { retell } from "./story.mjs";
 import { lengthOf, total } from "./stretches.mjs";
 import { when } from "./windows.mjs";
 
-const CHECKS = [soundFaults, silenceFaults, outcomeFaults, roundFaults];
+const CHECKS = [
+  soundFaults,
+  silenceFaults,
+  outcomeFaults,
+  placeFaults,
+  roundFaults,
+  leftoverFaults,
+];
 
 export function judge(lived) {
   const { phone, log } = lived;

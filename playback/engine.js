@@ -42,8 +42,10 @@ export function createEngine({ store, device, crashReporter }) {
     try {
       await work();
     } catch (error) {
-      if (!reportedErrors.has(error.message)) crashReporter.record(error).then(requestRun);
+      if (reportedErrors.has(error.message)) return;
       reportedErrors.add(error.message);
+      const recording = crashReporter.record(error);
+      if (!speakerOwner.current()) await recording;
     }
   }
 
@@ -105,9 +107,18 @@ export function createEngine({ store, device, crashReporter }) {
         publish();
         sleepFor(RETRY_AFTER_ERROR_MS);
       }
-      await attempt(upkeep.announceFaults);
-      if (!nowPlaying && tasksAwaitingRun === 0) await attempt(upkeep.letGoOfService);
+      if (nowPlaying) await attempt(upkeep.announceFaults);
+      await letGoIfIdle();
     });
+  }
+
+  async function letGoIfIdle() {
+    if (nowPlaying || tasksAwaitingRun > 0) return;
+    if (store.saveState() === "saving") store.settled().then(() => enqueue(letGoIfIdle));
+    else {
+      await attempt(upkeep.announceFaults);
+      await attempt(upkeep.letGoOfService);
+    }
   }
 
   function requestRun() {

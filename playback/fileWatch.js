@@ -40,7 +40,7 @@ export function createFileWatch(app) {
       if (hasFailed && !isAnyBack) await findUnplayable(own, trackIds);
     });
     isLooking = false;
-    if (store.get().tracks !== before || own.nextLookAt <= clock.uptime()) app.requestRun();
+    if (store.get().tracks !== before) app.requestRun();
   }
 
   return {
@@ -54,7 +54,8 @@ export function createFileWatch(app) {
      */
     keepWatching(wanted) {
       if (!wanted) watched = null;
-      if (!wanted || isLooking) return Infinity;
+      if (!wanted) return Infinity;
+      if (isLooking) return SECOND_MS;
       const intervalMs = wanted.sinceMs < LOOK_OFTEN_FOR_MS ? OFTEN_MS : SELDOM_MS;
       if (watched?.key !== wanted.key) {
         // A window that failed a moment ago has just looked.

@@ -20,8 +20,8 @@ export function instantSource({ trackIds, order, once }) {
 }
 
 /**
- * A schedule's list as it is now, edits included. Null once the schedule has been deleted.
- * While its place cannot be read, a stand-in in memory plays, so that the real one is not reset.
+ * A schedule's list as it is now, edits included. A stand-in in memory plays while its place or
+ * its tracks cannot be read, so that the real place is not reset, and once it has been deleted.
  */
 export function scheduleSource(store, firstScheduleId) {
   let scheduleId = firstScheduleId;
@@ -42,8 +42,12 @@ export function scheduleSource(store, firstScheduleId) {
     if (parts.every((part, index) => part === known.parts[index])) known.state = state;
     else {
       const [schedule] = parts;
-      const isUnread = schedule && store.isUnread(...recordsOfList(schedule.listId).slice(0, 2));
-      known = { state, parts, isUnread, schedule, list: schedule ? listOf(state, schedule) : null };
+      const list = schedule ? listOf(state, schedule) : known.list;
+      const isStored =
+        schedule &&
+        list.trackIds.length > 0 &&
+        !store.isUnread(...recordsOfList(schedule.listId).slice(0, 2));
+      known = { state, parts, isStored, schedule, list };
     }
     return known;
   }
@@ -55,16 +59,16 @@ export function scheduleSource(store, firstScheduleId) {
     },
 
     read() {
-      const { isUnread, list } = current();
-      if (!isUnread) return list;
+      const { isStored, list } = current();
+      if (isStored) return list;
       standIn ??= inMemory(list);
       return standIn.read();
     },
 
     write(list) {
-      const { isUnread, schedule } = current();
-      if (isUnread) standIn.write(list);
-      else store.stage(placeChanges(store.get(), schedule.listId, list));
+      const { isStored, schedule } = current();
+      if (isStored) store.stage(placeChanges(store.get(), schedule.listId, list));
+      else standIn = inMemory(list);
     },
   };
 }

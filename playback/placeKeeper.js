@@ -1,3 +1,4 @@
+import { SECOND_MS } from "../constants/time";
 import { canGoBackTo } from "../rules/earlierPlaces";
 import { movePlace } from "../rules/moves";
 import {
@@ -14,6 +15,8 @@ import {
 import { afterLeaving, hasCrossedLoop, positionLeft, runAt } from "../rules/skipRun";
 import { moveContext } from "../storage/lists";
 
+const BACK_WITHIN_MS = 20 * SECOND_MS;
+
 /**
  * Moves a list's place as it plays, around the tracks that fail. The place stays put while failures
  * are skipped and moves only when a track is heard, so total failure loses nothing.
@@ -29,6 +32,7 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
   let direction = 1;
   let run = null;
   let leaps = 0;
+  let spotBeforeJump = null;
   let isSessionUnbegun = resumption === "new";
   let triesUnfinished = resumption === "new";
 
@@ -43,15 +47,32 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
   }
 
   const orderChanged = () => source.read().order !== order;
-  const context = () => moveContext(store.get(), device.clock.now(), device.random);
   const summaryOf = (one) => `${one.revision} ${trackAt(one, 0)} ${positionIn(one)}`;
+
+  function context() {
+    const { draw, ...rest } = moveContext(store.get(), device.clock.now(), device.random);
+    const isMissing = (id) => draw.isMissing(id) || !isPlayable(id);
+    return { ...rest, draw: { ...draw, isMissing } };
+  }
+
+  /** A jump that has just come back to the spot that it left needs no way back. */
+  function noteJump(moved) {
+    if (moved.heardSinceJumpMs !== 0) return;
+    const spot = moved.earlier.find(({ kind }) => kind === "jump");
+    const isBack =
+      spot?.trackId === trackAt(moved, 0) &&
+      Math.abs(spot.positionMs - positionIn(moved)) < BACK_WITHIN_MS;
+    spotBeforeJump = spot && !isBack && canGoBackTo(moved, spot) ? spot : null;
+  }
 
   function move(change) {
     const moved = movePlace(list(), change, context());
     source.write(moved);
     order = moved.order;
     lastSeen = summaryOf(moved);
-    if (change.type !== "hear") leaps += 1;
+    if (change.type === "hear") return;
+    leaps += 1;
+    noteJump(moved);
   }
 
   /** The steps from the place to the turn that should sound, if any can. */
@@ -143,6 +164,9 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
 
     /** Counts the moves that are more than playing on, each of which is saved at once. */
     countLeaps: () => leaps,
+
+    /** Where the place stood before the jump that it has lately made, or null. */
+    spotBeforeJump: () => spotBeforeJump,
 
     /** The same place goes on for another session. */
     beginSession() {

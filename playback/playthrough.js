@@ -1,5 +1,4 @@
 import { SECOND_MS } from "../constants/time";
-import { canGoBackTo } from "../rules/earlierPlaces";
 import { playheadIn } from "../rules/place";
 import { groupNameOf } from "../storage/groupQueries";
 import { nicknameOf, titleOf } from "../storage/queries";
@@ -23,8 +22,6 @@ export function createPlaythrough(app, source, start) {
   const keeper = createPlaceKeeper(app, source, health, resumption);
   const queue = createSpeakerQueue(app, keeper, health);
   const transport = createTransport(device, start);
-  const lastJump = () => keeper.list().earlier.find(({ kind }) => kind === "jump");
-  const jumpBeforeStart = lastJump();
   let isSearching = false;
 
   function describeOnLockScreen(profileId) {
@@ -84,16 +81,11 @@ export function createPlaythrough(app, source, start) {
       return { positionMs: startMs, durationMs: playerMs || track?.durationMs || 0 };
     },
 
-    /** Where the place stood before its latest jump, if that was made while this played. */
-    spotBeforeJump() {
-      const spot = lastJump();
-      const hasJumped = spot !== jumpBeforeStart || keeper.list().heardSinceJumpMs !== null;
-      return spot && hasJumped && canGoBackTo(keeper.list(), spot) ? spot : null;
-    },
+    spotBeforeJump: keeper.spotBeforeJump,
 
     /** Reads the speaker. Returns how long it has sounded since the last reading. */
     observe() {
-      const soundedMs = queue.observe({ follow: Boolean(source.read()) });
+      const soundedMs = queue.observe();
       if (queue.reading()) transport.observe(queue.reading());
       return soundedMs;
     },
@@ -108,7 +100,7 @@ export function createPlaythrough(app, source, start) {
     finish() {
       speaker.unload();
       health.flagFailures();
-      if (source.read()?.trackIds.length) keeper.move({ type: "cutOff" });
+      keeper.move({ type: "cutOff" });
     },
   };
 }

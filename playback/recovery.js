@@ -42,9 +42,11 @@ export function createRecovery(device) {
         Object.assign(own, { stage: "pastDamage", positionMs: startMs + PAST_DAMAGE_MS });
         return "skipDamage";
       }
-      if (isBarelyBegun(savedMs) || clock.uptime() - own.since >= KEEP_TRYING_MS) return "skip";
-      await new Promise((resolve) => clock.setTimeout(resolve, BETWEEN_TRIES_MS));
-      return "retry";
+      while (!isBarelyBegun(savedMs) && clock.uptime() - own.since < KEEP_TRYING_MS) {
+        await new Promise((resolve) => clock.setTimeout(resolve, BETWEEN_TRIES_MS));
+        if (await fileLoads(device, track)) return "retry";
+      }
+      return "skip";
     },
   };
 }

@@ -1,6 +1,7 @@
 // Closes a session's row, and stores all that it leaves.
-import { dateAt, monthOf } from "../rules/calendar";
-import { closingMinute, occurrenceId, occurrencesOn } from "../rules/occurrences";
+import { MINUTE_MS } from "../constants/time";
+import { dateAt, monthOf, toIso } from "../rules/calendar";
+import { closingMinute, occurrenceId, occurrencesOn, windowMinutes } from "../rules/occurrences";
 import { concluded, withOutcomes } from "../rules/outcomes";
 import { sessionsIn } from "../storage/collections";
 import { withSkipDay } from "../storage/occurrenceEdits";
@@ -39,12 +40,18 @@ function outcomeChanges(state, row, ending, { schedule, ranToEnd, clock }) {
     ending === "stopped"
       ? withSkipDay(state.skipDays, occurrence, dateAt(clock.now(), clock.offsetAt))
       : state.skipDays;
+  const skipChanges = skipDays === state.skipDays ? {} : { skipDays };
   // A session that was long unreadable must not undo what became of its window afterwards.
-  if (byId(state.outcomes).get(occurrence.id)?.heardMs > occurrence.heardMs) return {};
+  if (byId(state.outcomes).get(occurrence.id)?.heardMs > occurrence.heardMs) return skipChanges;
   const hasEnded = stateOf(ending, ranToEnd) === "ended";
   const outcome = concluded(
     {
       ...occurrence,
+      // Its end may have been moved to before now.
+      windowMs:
+        hasEnded && ending === "closed"
+          ? Math.min(occurrence.windowMs, windowMinutes(schedule) * MINUTE_MS)
+          : occurrence.windowMs,
       silentFor: causeOfRest(row, ending, { schedule, ranToEnd }),
       ranToMinute: hasEnded ? closingMinute(schedule) : undefined,
       paused: row.state === "paused" || undefined,
@@ -55,7 +62,7 @@ function outcomeChanges(state, row, ending, { schedule, ranToEnd, clock }) {
   );
   return {
     outcomes: withOutcomes(state.outcomes, [outcome]),
-    ...(skipDays !== state.skipDays && { skipDays }),
+    ...skipChanges,
   };
 }
 
@@ -79,7 +86,8 @@ export function fileSession({ store, device: { clock } }, row, ending) {
   // Another try at a failed window is no session unless it was heard.
   if (!occurrence?.failedAt) {
     const name = historyNameFor(row);
-    const filed = { ...kept, state: stateOf(ending, ranToEnd), endedAt: savedAt };
+    const endedAt = ending === "crashed" ? savedAt : toIso(clock.now());
+    const filed = { ...kept, state: stateOf(ending, ranToEnd), endedAt };
     changes[name] = upsertRow(state[name] ?? [], filed);
   }
   const profile = byId(state.profiles).get(row.profileId);

@@ -36,16 +36,12 @@ export function createSpeakerQueue(app, keeper, health) {
   const isOnSpeaker = () => !["unloaded", "waiting", "over"].includes(phase);
 
   /** Goes on with `then` later, so that Pause and the window's end need not wait for a file. */
-  function waitFor(promise, then = () => {}) {
+  async function waitFor(promise, then = () => {}) {
     const own = {};
     [phase, awaited] = ["waiting", own];
-    app
-      .attempt(() => promise)
-      .then(async () => {
-        const result = await promise.catch(() => "skip");
-        own.resume = () => then(result);
-        app.requestRun();
-      });
+    await Promise.allSettled([promise]);
+    own.resume = () => promise.then(then);
+    app.requestRun();
   }
 
   function leaveTrack(change) {
@@ -109,7 +105,7 @@ export function createSpeakerQueue(app, keeper, health) {
 
   function checkLanding(now, { trackId, startMs }) {
     // The file has become shorter than its place.
-    if (startMs > 0 && now.durationMs > 0 && startMs >= now.durationMs) {
+    if (isInLastSecond(now.positionMs, now.durationMs) && startMs >= now.durationMs) {
       keeper.arrive();
       leaveTrack({ type: "finish" });
     } else if (now.positionMs >= startMs - SEEK_TOLERANCE_MS) phase = "cued";
@@ -203,13 +199,13 @@ export function createSpeakerQueue(app, keeper, health) {
     },
 
     /** Reads the speaker. Returns how long it has sounded since the last reading. */
-    observe({ follow }) {
-      if (follow && keeper.followEdits()) reload();
+    observe() {
+      if (keeper.followEdits()) reload();
       if (!reading) return 0;
       const before = reading;
       reading = speaker.read();
       const soundedMs = Math.round(soundedBetween(before, reading));
-      if (follow && isOnSpeaker()) takeIn(before, reading, soundedMs);
+      if (isOnSpeaker()) takeIn(before, reading, soundedMs);
       return soundedMs;
     },
 

@@ -84,7 +84,7 @@ export function createTransport({ speaker, calls, clock }, { paused, ignoresComm
     isAboutToStart: () => phase === "ready",
 
     /** Only the playlist that was interrupted is told when the sound is given back. */
-    awaitsResume: () => Boolean(last.interrupted),
+    awaitsResume: () => Boolean(last.interrupted) && phase !== "ready",
 
     observe(reading) {
       const before = last;
@@ -99,7 +99,7 @@ export function createTransport({ speaker, calls, clock }, { paused, ignoresComm
       } else if (reading.playWhenReady) {
         if (wasStarted || phase === "sounding") enter("starting");
       } else if (reading.interrupted) {
-        if (!HELD_BY_MODE.includes(phase)) enter("interrupted");
+        if (ASKED_TO_SOUND.includes(phase)) enter("interrupted");
       } else if (before.playWhenReady || before.interrupted) enter("paused");
     },
 
@@ -138,7 +138,6 @@ export function createTransport({ speaker, calls, clock }, { paused, ignoresComm
       if (phase === "sounding") return;
       [withFocus, blocked] = [true, false];
       enter("ready");
-      last = { ...last, interrupted: false };
     },
 
     retryIfBlocked() {

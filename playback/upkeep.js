@@ -121,12 +121,11 @@ export function createUpkeep(app, agenda, speakerOwner) {
 
     /** With nothing playing, the service lives only while files are looked for or a save is owed. */
     letGoOfService() {
-      const saveState = store.saveState();
+      const owesSave =
+        store.saveState() === "failing" && clock.uptime() - playedAt < HOLD_UNSAVED_MS;
       if (failedWindow) service.hold(LOOKING_FOR_FILES);
-      else if (saveState === "saving") store.settled().then(app.requestRun);
-      else if (saveState === "failing" && clock.uptime() - playedAt < HOLD_UNSAVED_MS) {
-        service.hold(WAITING_TO_SAVE);
-      } else service.release();
+      else if (owesSave) service.hold(WAITING_TO_SAVE);
+      else service.release();
     },
   };
 }

@@ -39,10 +39,10 @@ function isSameSpot(a, b) {
   return a.trackId === b.trackId && a.positionMs === b.positionMs && a.lap === b.lap;
 }
 
-function jump(list, moved, { at }, options) {
+function jump(list, moved, { now }, options) {
   const left = spotOf(list);
   const leavesNothing = !left.trackId || isSameSpot(left, spotOf(moved));
-  return standing(leavesNothing ? moved : withJumpFrom(moved, left, at, options));
+  return standing(leavesNothing ? moved : withJumpFrom(moved, left, now, options));
 }
 
 function setByHand(list, moved, context) {
@@ -70,7 +70,7 @@ function clearOf(list, trackId, context) {
   const steps = findTurn(drawn, 0, 1, (id) => id !== trackId);
   if (!steps) return drawn;
   const moved = jumpTo(drawn, trackAt(drawn, steps), context.draw);
-  return positionIn(drawn) > 0 ? withJumpFrom(moved, spotOf(drawn), context.at) : moved;
+  return positionIn(drawn) > 0 ? withJumpFrom(moved, spotOf(drawn), context.now) : moved;
 }
 
 const MOVES = {
@@ -88,7 +88,7 @@ const MOVES = {
     return withPlayhead(drawn, resumePoint(positionIn(drawn)));
   },
 
-  beginSession: (list, move, { at }) => withSessionStart(list, at),
+  beginSession: (list, move, { now }) => withSessionStart(list, now),
 
   hear(list, { positionMs, soundedMs, inLastSecond }) {
     const heard = standing(withPosition(list, Math.max(positionMs, positionIn(list))));
@@ -141,14 +141,14 @@ const MOVES = {
   forgetUnfinished: (list) => ({ ...list, unfinished: null }),
 
   /** Takes the list's new `trackIds`, or news of which are missing. */
-  fit(list, { trackIds = list.trackIds }, { at, draw }) {
+  fit(list, { trackIds = list.trackIds }, { now, draw }) {
     const lostSpots = ["sequential", "random"]
       .filter((order) => order === "random" || list.begun)
       .map((order) => spotOf({ ...list, order }))
       .filter(({ trackId }) => trackId && !trackIds.includes(trackId));
     return lostSpots.reduce(
       (moved, spot) => ({
-        ...withJumpFrom(moved, spot, at),
+        ...withJumpFrom(moved, spot, now),
         playhead: moved.playhead?.order === spot.order ? null : moved.playhead,
       }),
       withTracks(list, trackIds, draw),
@@ -162,7 +162,7 @@ const MOVES = {
   },
 
   /** A schedule has joined this list, and left its own place behind. */
-  join: (list, { spot }, { at }) => withJumpFrom(list, spot, at, { standsAlone: true }),
+  join: (list, { spot }, { now }) => withJumpFrom(list, spot, now, { standsAlone: true }),
 
   setTrack: (list, { trackId }, context) =>
     list.trackIds.includes(trackId)
@@ -187,7 +187,7 @@ const MOVES = {
 
 /**
  * The list after `move`, with the place that a jump left among its earlier places.
- * `context` is `{ at, draw, durationOf }`: the instant, what rounds.js needs, and a track's length.
+ * `context` is `{ now, draw, durationOf }`: the instant, what rounds.js needs, and a track's length.
  */
 export function movePlace(list, move, context) {
   return MOVES[move.type](list, move, context);

@@ -132,7 +132,8 @@ export function passOver(list, steps, draw) {
 }
 
 export function withShuffle(list, draw) {
-  return list.shuffle ? list : { ...list, shuffle: newShuffle(list.trackIds, draw) };
+  if (list.shuffle || list.trackIds.length === 0) return list;
+  return { ...list, shuffle: newShuffle(list.trackIds, draw) };
 }
 
 /** The list with new tracks. Each place stays on its track, or moves to the next that remains. */
@@ -145,7 +146,7 @@ export function withTracks(list, trackIds, draw) {
     trackIds,
     lastTrackIndex: steps === undefined ? 0 : indexes.get(trackAt(inOrder, steps)),
     positionMs: steps === 0 ? list.positionMs : 0,
-    shuffle: list.shuffle && fitShuffle(list.shuffle, trackIds, draw),
+    shuffle: list.shuffle && trackIds.length > 0 ? fitShuffle(list.shuffle, trackIds, draw) : null,
   };
 }
 

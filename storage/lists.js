@@ -1,6 +1,5 @@
 // A list (see rules/place.js) as it is stored: its tracks as ScheduleTrack rows, its order on the
 // schedules that name it, and its place in three records, by how often each part changes.
-import { toIso } from "../rules/calendar";
 import { START_OF_LIST } from "../rules/place";
 import { countTurns } from "../rules/shuffle";
 import { byId, perCollection } from "../utils/rows";
@@ -62,7 +61,8 @@ export function listOf(state, { listId, order }, fallbackIds = []) {
   const listed = trackIdsInList(state, listId);
   const trackIds = listed.length > 0 ? listed : fallbackIds;
   const { shuffle } = place ?? START_OF_LIST;
-  const hasRounds = shuffle && drawn && shuffle.reached < countTurns(drawn.rounds);
+  const hasRounds =
+    trackIds.length > 0 && shuffle && drawn && shuffle.reached < countTurns(drawn.rounds);
   return {
     ...placeFields(place ?? START_OF_LIST),
     ...sequentialPlace(place ?? START_OF_LIST, trackIds),
@@ -101,11 +101,11 @@ export function durationOf(state, trackId) {
 
 /** What `movePlace` needs besides the list and the move. */
 export function moveContext(state, now, random) {
+  // A file that was there but would not play is tried again, and so keeps its distance in a round.
+  const isGone = (track) => Boolean(track?.missing && !track.unplayable);
   return {
-    get at() {
-      return toIso(now);
-    },
-    draw: { random, isMissing: (id) => byId(state.tracks).get(id)?.missing ?? false },
+    now,
+    draw: { random, isMissing: (id) => isGone(byId(state.tracks).get(id)) },
     durationOf: (id) => durationOf(state, id),
   };
 }

@@ -66,15 +66,21 @@ export function keepingOpenOccurrence(state, beforeAndAfter, now, offsetAt) {
   const { scheduleId, date } = identity;
   const outcome = outcomeOf(before, state.outcomes);
   const others = state.outcomes.filter((row) => row !== outcome && row.id !== identity.id);
+  // It may have played under this start before, and what was heard then still counts.
+  const earlierMs = byId(state.outcomes).get(identity.id)?.heardMs ?? 0;
+  const moved = (row) => ({ ...row, ...identity, heardMs: row.heardMs + earlierMs });
   const wasSkipped = state.skipDays.some((row) => isAbout(before, row));
   const skipDays = state.skipDays.filter((row) => !isAbout(before, row) && !isAbout(after, row));
   return {
     skipDays: wasSkipped ? withSkipDay(skipDays, { scheduleId, date }, date) : skipDays,
-    outcomes: outcome ? [...others, { ...outcome, ...identity }] : state.outcomes,
+    outcomes: outcome
+      ? [
+          ...others,
+          earlierMs ? concluded(moved(outcome), { isSkipped: wasSkipped }) : moved(outcome),
+        ]
+      : state.outcomes,
     openSessions: state.openSessions.map((row) =>
-      isAbout(before, row.occurrence)
-        ? { ...row, occurrence: { ...row.occurrence, ...identity } }
-        : row,
+      isAbout(before, row.occurrence) ? { ...row, occurrence: moved(row.occurrence) } : row,
     ),
   };
 }

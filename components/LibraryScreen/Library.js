@@ -1,5 +1,7 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { useApp } from "../../context/AppContext";
 import { useStartImport } from "../../hooks/shared/useImport";
+import { refreshMissingBadges } from "../../storage/missingFiles";
 import ActionButton from "../../ui/ActionButton";
 import GlyphButton from "../../ui/GlyphButton";
 import Page from "../../ui/Page";
@@ -14,6 +16,11 @@ export default function Library() {
   const startImport = useStartImport();
   const [renaming, setRenaming] = useState(null);
   const [removing, setRemoving] = useState(null);
+  const app = useApp();
+
+  useEffect(() => {
+    refreshMissingBadges(app).catch((error) => app.crashReporter.record(error));
+  }, [app]);
 
   const removeButton = (name, subject) => (
     <GlyphButton

@@ -53,9 +53,9 @@ test.each([true, false])(
     for (let write = 1; write <= writesInDay; write += 1) {
       const { family } = await liveADay(write, lands);
       const state = await family.phone.use(({ store }) => store.get());
-      expect(state).toMatchObject({ faults: [], live: null });
-      const listed = new Set(state.scheduleTracks.map(({ scheduleId }) => scheduleId));
-      expect([...listed].sort()).toEqual(state.schedules.map(({ id }) => id).sort());
+      expect(state).toMatchObject({ faults: [], openSessions: [] });
+      const listed = new Set(state.scheduleTracks.map(({ listId }) => listId));
+      expect([...listed].sort()).toEqual(state.schedules.map(({ listId }) => listId).sort());
 
       expect(await family.soundAt([1, "07:00:01"])).not.toBeNull();
       await family.until([1, "08:00"]);

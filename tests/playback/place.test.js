@@ -1,4 +1,3 @@
-import { START_OVER } from "../../storage/scheduleEdits";
 import { familyWith, tracksOf } from "../support/family.mjs";
 import { trackIdsOf } from "../support/phone/household.mjs";
 
@@ -107,9 +106,9 @@ test("Next while paused stays paused, and Play starts the new track", async () =
 test("the place can be set or started over, even while that track plays", async () => {
   const family = await familyWith();
   const [thirdId] = await family.phone.use((app) => trackIdsOf(app, ["a3"]));
-  await family.editAt("07:01", { newPlace: START_OVER });
+  await family.editAt("07:01", { placeMoves: [{ type: "startOver" }] });
   expect(await family.soundAt("07:01:01")).toEqual(["a1", 1]);
-  await family.editAt("07:02", { newPlace: thirdId });
+  await family.editAt("07:02", { placeMoves: [{ type: "setTrack", trackId: thirdId }] });
   expect(await family.soundAt("07:02:01")).toEqual(["a3", 1]);
 });
 

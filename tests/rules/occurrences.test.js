@@ -2,7 +2,12 @@ import { Temporal } from "@js-temporal/polyfill";
 import * as fc from "fast-check";
 import { addDays, dateAt, nextInstantAt } from "../../rules/calendar";
 import { findClash } from "../../rules/clashes";
-import { comingOccurrences, dueAround, isOpen, occurrencesOn } from "../../rules/occurrences";
+import {
+  comingOccurrences,
+  isOpen,
+  occurrencesAround,
+  occurrencesOn,
+} from "../../rules/occurrences";
 import { offsetsIn } from "../support/phone/zones.mjs";
 import { windowByTemporal } from "../support/temporalWindows.mjs";
 
@@ -56,7 +61,7 @@ describe.each(AWKWARD_ZONES)("in %s", (zone) => {
 
       const state = { schedules: [schedule], skipDays: [], holidays: [] };
       const isOpenAt = (now) =>
-        dueAround(dateAt(now, offsetAt), state, offsetAt).some(
+        occurrencesAround(dateAt(now, offsetAt), [schedule], offsetAt).some(
           (one) => one.date === date && isOpen(one, now),
         );
       const edges = [expected.start - 1, expected.start, expected.end - 1, expected.end];

@@ -2,37 +2,108 @@ import { familyWith } from "../support/family.mjs";
 import { storedValue } from "../support/phone/scenario.mjs";
 
 const KEYS = [
-  "Format",
   "Profile",
   "Track",
+  "Group",
   "Schedule",
   "ScheduleTrack",
   "SkipDay",
   "Holiday",
   "Outcome",
-  "Live",
+  "OpenSession",
   "Settings",
 ];
-const GARBAGE = ['[{"id":', '"text"', '[{"id":"x"},7]'];
+const TODAYS_FORMAT = { Format: '{"version":2}' };
 
 const faultsOf = ({ phone }) =>
-  phone.use((app) => app.faultsToShow(app.store.get()).map(({ title }) => title));
+  phone.use(({ store }) => store.get().faults.map(({ title }) => title));
+const dismissFirst = ({ phone }) =>
+  phone.use(({ store }) => store.dismissFault(store.get().faults[0]));
 const addNickname = ({ phone }, nickname) =>
   phone.use((app) => app.saveProfile(app, { nickname, colorHex: "#fff" }));
 const nicknamesOf = ({ phone }) =>
   phone.use(({ store }) => store.get().profiles.map(({ nickname }) => nickname));
+const editStored = ({ phone }, key, edit) =>
+  phone.keyValue.values.set(key, JSON.stringify(edit(storedValue(phone, key))));
 
-test.each(KEYS.flatMap((key) => GARBAGE.map((text) => [key, text])))(
+test.each(KEYS.flatMap((key) => ['[{"id":', '"text"'].map((text) => [key, text])))(
   "%s holding %s gets a notice, is never overwritten, and the app stays usable",
   async (key, text) => {
-    const family = await familyWith({ stored: { [key]: text }, plan: { end: "07:01" } });
+    const family = await familyWith({
+      stored: { ...TODAYS_FORMAT, [key]: text },
+      plan: { end: "07:01" },
+    });
     expect(await faultsOf(family)).toEqual([expect.stringMatching(/^Couldn't read your /)]);
     expect(await family.soundAt([1, "07:00:01"])).toEqual(["a1", 51]);
-    await family.phone.use((app) => app.dismissFault(app, app.store.get().faults[0]));
+    await dismissFirst(family);
     expect(await faultsOf(family)).toEqual([]);
     expect(family.phone.keyValue.values.get(key)).toBe(text);
   },
 );
+
+test.each([
+  ["is damaged", (keyValue) => keyValue.values.set("Format", "{")],
+  ["stays unread", (keyValue) => (keyValue.failRead = (key) => key === "Format")],
+])("when the format's value %s, nothing is migrated twice", async (name, spoil) => {
+  const family = await familyWith({ plan: { end: "07:01" } });
+  await family.until("08:00");
+  spoil(family.phone.keyValue);
+  expect(await family.soundAt([1, "07:00:01"])).toEqual(["a1", 51]);
+});
+
+test("a bad row costs that row alone, and is kept aside", async () => {
+  const family = await familyWith();
+  const badRow = { id: "x", startMinute: null };
+  editStored(family, "Schedule", (rows) => [badRow, ...rows, 7]);
+  expect(await faultsOf(family)).toEqual(["Couldn't read part of your schedules"]);
+  await family.editAt("01:00", { name: "Story" });
+  expect(storedValue(family.phone, "SetAside:schedules#1")).toEqual([badRow, 7]);
+  expect(await faultsOf(family)).toHaveLength(1);
+  await dismissFirst(family);
+  expect([await faultsOf(family), await family.soundAt("07:00:01")]).toEqual([[], ["a1", 1]]);
+});
+
+test("a lost row of a list leaves the place on its track", async () => {
+  const family = await familyWith({ tracks: { a1: 10, a2: 600, a3: 600 }, plan: { end: "07:01" } });
+  await family.until("08:00");
+  editStored(family, "ScheduleTrack", ([first, ...rest]) => [
+    { ...first, position: null },
+    ...rest,
+  ]);
+  expect(await family.soundAt([1, "07:00"])).toEqual(["a2", 40]);
+});
+
+test("a random list whose rows are all lost fails with a notice", async () => {
+  const family = await familyWith({ plan: { order: "random" } });
+  editStored(family, "ScheduleTrack", () => []);
+  await family.until("08:00");
+  expect(family.notices()).toEqual([expect.stringContaining("Files not found")]);
+});
+
+test("a position that is no number is not stored, and costs nothing", async () => {
+  const family = await familyWith({ plan: { end: "07:02" } });
+  await family.until("07:01");
+  const playlist = family.phone.lockScreen();
+  const status = playlist.currentStatus;
+  Object.defineProperty(playlist, "currentStatus", {
+    configurable: true,
+    value: { ...status, currentTime: NaN, duration: NaN },
+  });
+  await family.until("07:01:05");
+  delete playlist.currentStatus;
+  expect(await family.soundAt([1, "07:00"])).toEqual(["a1", 110]);
+  expect(await faultsOf(family)).toEqual([]);
+});
+
+test("a change that the next start would not read is kept out of storage", async () => {
+  const family = await familyWith();
+  const broken = ({ schedules }) => ({ schedules: [{ ...schedules[0], startMinute: NaN }] });
+  await family.phone.use(async ({ store }) => {
+    await expect(store.commit(broken)).rejects.toThrow("would damage your schedules");
+    store.update(broken(store.get()));
+  });
+  expect(storedValue(family.phone, "Schedule")).toMatchObject([{ startMinute: 420 }]);
+});
 
 test("an unreadable month of history does not stop new history", async () => {
   const family = await familyWith({
@@ -46,19 +117,22 @@ test("an unreadable month of history does not stop new history", async () => {
   ]);
 });
 
-test("rows that can be read again are merged in, and a deleted one then stays deleted", async () => {
-  const family = await familyWith({ plan: null });
+test("an edit is refused while its collection is unread, until the parent goes on without it", async () => {
+  const family = await familyWith();
   const { phone } = family;
-  const addHoliday = (date) => phone.use((app) => app.addManualHoliday(app, date));
-  const dates = () => phone.use(({ store }) => store.get().holidays.map(({ date }) => date));
-  await addHoliday("2027-05-01");
-  phone.keyValue.failRead = (key) => key === "Holiday";
-  await addHoliday("2027-06-01");
-  expect(await dates()).toEqual(["2027-06-01"]);
+  phone.keyValue.failRead = (key) => key === "Schedule";
+  expect(await family.editAt("01:00", { name: "Again" })).toMatch(/can't read your schedules/);
+  await dismissFirst(family);
+  expect(await family.editAt("01:00", { name: "Again" })).toBeUndefined();
+
   phone.keyValue.failRead = () => false;
-  expect([await dates(), await faultsOf(family)]).toEqual([["2027-05-01", "2027-06-01"], []]);
-  await phone.use((app) => app.removeManualHoliday(app, "manual/2027-05-01"));
-  expect(await dates()).toEqual(["2027-06-01"]);
+  const schedules = () => phone.use(({ store }) => store.get().schedules);
+  expect(await schedules()).toMatchObject([
+    { name: "Story", enabled: false },
+    { name: "Again", enabled: true },
+  ]);
+  await phone.use(async (app) => app.deleteSchedule(app, app.store.get().schedules[0].id));
+  expect(await schedules()).toMatchObject([{ name: "Again" }]);
 });
 
 describe.each([false, true])("with the idle process kept alive: %s", (keepsIdleProcess) => {
@@ -96,43 +170,46 @@ test("with a full disk the sound goes on, an edit is refused, and progress is sa
   expect(await family.soundAt([1, "07:00"])).toEqual(["a1", 1190]);
 });
 
-test("with a full disk a window still starts and ends, and the service is released", async () => {
+test("with a full disk Stop for today holds, and is stored with the progress once there is room", async () => {
   const family = await familyWith();
-  family.phone.keyValue.failWrite = () => true;
-  expect(await family.soundAt("07:00:01")).toEqual(["a1", 1]);
-  expect([await family.soundAt("07:20"), family.phone.serviceIsRunning()]).toEqual([null, false]);
+  const { phone } = family;
+  phone.keyValue.failWrite = () => true;
+  await family.at("07:05", "stopToday");
+  await family.at("07:06", "openApp");
+  expect(await family.soundAt("07:10")).toBeNull();
+  await family.until("12:00");
   expect(family.notices()).toEqual([expect.stringContaining("storage may be full")]);
+  phone.keyValue.failWrite = () => false;
+  await family.until("12:01");
+  expect([phone.serviceIsRunning(), family.states()]).toEqual([false, ["stopped"]]);
+  expect(storedValue(phone, "SkipDay")).toHaveLength(1);
+  expect(await family.soundAt([1, "07:00"])).toEqual(["a1", 290]);
+});
+
+test("a disk that stays full does not hold the service for ever", async () => {
+  const family = await familyWith({ plan: { end: "07:01" } });
+  family.phone.keyValue.failWrite = () => true;
+  await family.until("20:00");
+  expect(family.phone.serviceIsRunning()).toBe(false);
+});
+
+test("a write that fails once is made again, though nothing more changes", async () => {
+  const family = await familyWith();
+  await family.until("07:01:01");
+  let failures = 1;
+  family.phone.keyValue.failWrite = () => failures-- > 0;
+  await family.at("07:01:02", "pause");
+  await family.at("07:02", "kill");
+  expect(await family.soundAt("07:06")).toBeNull();
 });
 
 test("data from a newer version is left exactly as it is", async () => {
   const family = await familyWith();
   const { values } = family.phone.keyValue;
-  values.set("Format", '{"version":2}');
+  values.set("Format", '{"version":3}');
   const before = new Map(values);
   await expect(addNickname(family, "Joon")).rejects.toThrow("newer version");
   await family.until([1, "08:00"]);
   expect([await faultsOf(family), values]).toEqual([["Update the app"], before]);
   expect(family.phone.wakeSystem.plannedWakes()).not.toEqual([]);
-});
-
-test("an edit that is slow to store does not undo the progress made meanwhile", async () => {
-  const family = await familyWith({ tracks: { a1: 60, a2: 600 } });
-  const { phone } = family;
-  const { multiSet } = phone.keyValue;
-  let held = null;
-  phone.keyValue.multiSet = async (pairs) =>
-    multiSet(await Promise.resolve(held).then(() => pairs));
-  await family.until("07:00:58");
-
-  const app = await phone.openApp();
-  held = new Promise((resolve) => phone.timeline.after(5000, resolve));
-  const saved = app.saveSchedule(app, {
-    ...app.draftOf(app.store.get(), app.store.get().schedules[0].id),
-    name: "Tale",
-  });
-  await family.until("07:01:02");
-  expect(app.store.get().schedules[0].name).toBe("Story");
-  expect(await family.soundAt("07:01:10")).toEqual(["a2", 10]);
-  await saved;
-  expect(storedValue(phone, "Schedule")).toMatchObject([{ name: "Tale", lastTrackIndex: 1 }]);
 });

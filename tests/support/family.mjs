@@ -1,7 +1,7 @@
 // Short ways to set up and read the fake phone in tests. Times are in Seoul, from Monday 2027-01-04.
-import { perform } from "./phone/household.mjs";
+import { listNamed, perform } from "./phone/household.mjs";
 import { heardOn, phoneFor, resultsOf } from "./phone/scenario.mjs";
-import { seoul } from "./seoul.mjs";
+import { dateOn, seoul } from "./seoul.mjs";
 
 export const EVERY_DAY = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
@@ -57,6 +57,38 @@ export async function familyWith({ tracks = tracksOf(3, 2700), plan, ...settings
         Math.round(stretch.offset + (phone.timeline.now - stretch.from) / 1000),
       ];
     },
+
+    /** Opens the app, and gives the status on the card of that day's first window. */
+    cardOn: (day) =>
+      phone.use(({ store, engine, occurrencesOn, cardStatusOf }) => {
+        const [occurrence] = occurrencesOn(dateOn(day), store.get().schedules, phone.offsetAt);
+        return cardStatusOf(occurrence, store.get(), engine.nowPlaying(), phone.clockTime());
+      }),
+
+    /** Opens the app, and gives every outcome as `[day, result, cause, whole seconds heard]`. */
+    outcomes: () =>
+      phone.use(({ store }) =>
+        store
+          .get()
+          .outcomes.map(({ date, result, cause, heardMs }) => [
+            (Date.parse(date) - Date.parse(dateOn(0))) / 86_400_000,
+            result,
+            cause,
+            Math.round(heardMs / 1000),
+          ]),
+      ),
+
+    /** Opens the app, and gives a schedule's earlier places as `[kind, track, whole seconds]`. */
+    earlierPlaces: (name = usual.name) =>
+      phone.use(async (app) =>
+        app
+          .earlierPlacesOf(await listNamed(app, name))
+          .map(({ kind, trackId, positionMs }) => [
+            kind,
+            app.titleOf(app.store.get(), trackId),
+            Math.round(positionMs / 1000),
+          ]),
+      ),
 
     /** The tracks in the order heard. One that resumes is still one turn. */
     turns: () =>

@@ -8,7 +8,10 @@ const ENTRY = `
   import "./index";
   export { runtime } from "./runtime";
   export const loadEdits = () => ({
+    ...require("./rules/cardStatus"),
     ...require("./rules/earlierPlaces"),
+    ...require("./rules/occurrences"),
+    ...require("./rules/place"),
     ${STORAGE_FILES.map((name) => `...require("./storage/${name}")`).join()}
   });
 `;

@@ -54,7 +54,7 @@ export function resultsOf(phone) {
     })),
     listened,
     notices: phone.notices.map(({ at, text }) => ({ at: toIso(at), text })),
-    missing: storedValue(phone, "Track")
+    missing: (phone.process?.runtime.store.get().tracks ?? storedValue(phone, "Track"))
       .filter((track) => track.missing)
       .map((track) => track.displayTitle),
   };
@@ -62,7 +62,7 @@ export function resultsOf(phone) {
 
 /** What the screens would show if the app were opened now. */
 function shownBy(app) {
-  const { schedules, outcomes, tracks } = app.store.get();
+  const { schedules, outcomes } = app.store.get();
   const outcomesOf = ({ id }) =>
     outcomes
       .filter(
@@ -72,7 +72,6 @@ function shownBy(app) {
       .sort((a, b) => a.date.localeCompare(b.date))
       .map(({ date, result }) => [date, result]);
   return {
-    missing: tracks.filter((track) => track.missing).map((track) => track.displayTitle),
     outcomes: Object.fromEntries(
       schedules.map((schedule) => [schedule.name, Object.fromEntries(outcomesOf(schedule))]),
     ),

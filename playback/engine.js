@@ -7,6 +7,7 @@ import { createInstantPlay } from "./instantPlay";
 import { sessionNotice } from "./notices";
 import { createSpeakerOwner } from "./speakerOwner";
 import { createUpkeep } from "./upkeep";
+import { createWindowReview } from "./windowReview";
 
 const RETRY_AFTER_ERROR_MS = 10 * SECOND_MS;
 
@@ -27,6 +28,7 @@ export function createEngine({ store, device, crashReporter }) {
   const app = { store, device, attempt, notify, requestRun };
   const agenda = createAgenda(app);
   const speakerOwner = createSpeakerOwner(app, agenda);
+  const review = createWindowReview(app, agenda, speakerOwner);
   const upkeep = createUpkeep(app, agenda, speakerOwner);
   const reportedErrors = new Set();
   let nowPlaying = null;
@@ -77,7 +79,7 @@ export function createEngine({ store, device, crashReporter }) {
   /** Resolves to the instant for which the sound is now right. */
   async function mendSound() {
     const now = clock.now();
-    await speakerOwner.review(now);
+    await review(now);
     if (!speakerOwner.current()) return now;
     await attempt(() => service.hold(sessionNotice(store.get(), speakerOwner.describe())));
     return (await speakerOwner.drive()) ? now : mendSound();
@@ -102,6 +104,7 @@ export function createEngine({ store, device, crashReporter }) {
       try {
         await reconcile(action);
       } catch (error) {
+        await attempt(upkeep.promptForLostSound);
         await attempt(speakerOwner.abandon);
         await attempt(() => Promise.reject(error));
         publish();
@@ -131,7 +134,7 @@ export function createEngine({ store, device, crashReporter }) {
   /** Does `action(now)` with whatever is due already on the speaker. */
   function runReviewed(action) {
     return run(async () => {
-      await speakerOwner.review(clock.now());
+      await review(clock.now());
       await action(clock.now());
     });
   }
@@ -153,7 +156,7 @@ export function createEngine({ store, device, crashReporter }) {
   async function meetUser() {
     await lookAfresh();
     if (alarms.takePromptTap()) {
-      await speakerOwner.review(clock.now());
+      await review(clock.now());
       startSound();
     } else {
       playthrough()?.transport.retryIfBlocked();

@@ -1,14 +1,18 @@
 import { SECOND_MS } from "../constants/time";
 import { soundedBetween } from "../rules/listening";
 import { isInLastSecond } from "../rules/place";
+import {
+  endBetween,
+  isLoaded,
+  landingOf,
+  ranOutBetween,
+  wasSoughtBetween,
+} from "../rules/readings";
 import { damagedNotice, unresumableNotice } from "./notices";
 import { createRecovery, deservesRecovery, PAST_DAMAGE_MS } from "./recovery";
 import { createTrackFinder } from "./trackFinder";
 
 const QUEUED_EITHER_SIDE = 3;
-const SEEK_BACK_TOLERANCE_MS = SECOND_MS;
-const SEEK_TOLERANCE_MS = 5 * SECOND_MS;
-const FRESH_READING_MS = 2 * SECOND_MS;
 
 /**
  * Keeps the speaker's queue in step with the place, and the place with what the speaker did.
@@ -49,6 +53,16 @@ export function createSpeakerQueue(app, keeper, health) {
     phase = keeper.leaveBy(change) ? "unloaded" : "over";
   }
 
+  function skipInList(direction) {
+    recovery.forget();
+    phase = keeper.skip(direction) ? "unloaded" : "over";
+  }
+
+  function finishTrack() {
+    keeper.arrive();
+    leaveTrack({ type: "finish" });
+  }
+
   function abandonTrack(trackId, notice) {
     keeper.arrive();
     leaveTrack({ type: "abandonTrack" });
@@ -80,78 +94,53 @@ export function createSpeakerQueue(app, keeper, health) {
   }
 
   /** The speaker has gone to other tracks, by itself or by the lock screen's buttons. */
-  function followMove(before, now) {
-    const ranOut = now.didRunOut ?? isNearEnd(before, now);
-    if (ranOut && phase === "heard" && now.uptimeMs - before.uptimeMs < FRESH_READING_MS) {
-      const sinceMs = Math.max(0, now.uptimeMs - before.uptimeMs - now.positionMs);
-      health.noteEnd(before.trackId, before.positionMs + sinceMs, before.durationMs);
+  function followMove(before, after) {
+    const ranOut = ranOutBetween(before, after);
+    const endMs = ranOut && phase === "heard" && endBetween(before, after);
+    if (endMs) health.noteEnd(before.trackId, endMs, before.durationMs);
+    for (let done = 0; done < Math.abs(after.moved) && phase !== "over"; done += 1) {
+      if (ranOut) finishTrack();
+      else skipInList(Math.sign(after.moved));
     }
-    for (let done = 0; done < Math.abs(now.moved); done += 1) {
-      if (ranOut && now.moved > 0) keeper.arrive();
-      const goesOn =
-        ranOut && now.moved > 0
-          ? keeper.leaveBy({ type: "finish" })
-          : keeper.skip(Math.sign(now.moved));
-      if (!goesOn) return "over";
-    }
-    recovery.forget();
-    return keeper.target()?.startMs === 0 ? "cued" : "unloaded";
+    if (phase !== "over" && keeper.target()?.startMs === 0) phase = "cued";
   }
 
-  function isNearEnd(before, now) {
-    const leftMs = before.durationMs - before.positionMs;
-    return before.playing && leftMs <= now.uptimeMs - before.uptimeMs + SECOND_MS;
-  }
-
-  function checkLanding(now, { trackId, startMs }) {
-    // The file has become shorter than its place.
-    if (isInLastSecond(now.positionMs, now.durationMs) && startMs >= now.durationMs) {
-      keeper.arrive();
-      leaveTrack({ type: "finish" });
-    } else if (now.positionMs >= startMs - SEEK_TOLERANCE_MS) phase = "cued";
+  function checkLanding(after, { trackId, startMs }) {
+    const landing = landingOf(after, startMs);
+    if (landing === "pastEnd") finishTrack();
+    else if (landing === "there") phase = "cued";
     else if (phase === "loading") phase = "astray";
     else abandonTrack(trackId, unresumableNotice);
   }
 
-  function hear(before, now, soundedMs) {
+  function hear(before, after, soundedMs) {
+    const { trackId, positionMs, durationMs } = after;
     if (phase === "cued" || keeper.isSessionUnbegun()) {
       keeper.arrive();
-      health.markHeard(now.trackId);
+      health.markHeard(trackId);
       if (!hasSounded) finder.refitSoon();
-    }
-    const aheadMs = now.positionMs - before.positionMs;
-    const wasSought =
-      aheadMs < -SEEK_BACK_TOLERANCE_MS ||
-      aheadMs > now.uptimeMs - before.uptimeMs + SEEK_TOLERANCE_MS;
-    if (phase === "heard" && wasSought) keeper.move({ type: "seek", positionMs: now.positionMs });
-    const inLastSecond = isInLastSecond(now.positionMs, now.durationMs);
-    keeper.move({ type: "hear", positionMs: now.positionMs, soundedMs, inLastSecond });
-    health.noteDuration(now.trackId, now);
+    } else if (wasSoughtBetween(before, after)) keeper.move({ type: "seek", positionMs });
+    const inLastSecond = isInLastSecond(positionMs, durationMs);
+    keeper.move({ type: "hear", positionMs, soundedMs, inLastSecond });
+    health.noteDuration(trackId, after);
     [phase, hasSounded, mayLookAgain] = ["heard", true, true];
   }
 
-  function takeIn(before, now, soundedMs) {
-    if (now.moved !== 0) phase = followMove(before, now);
+  function takeIn(before, after, soundedMs) {
+    if (after.moved !== 0) followMove(before, after);
     const target = keeper.target();
-    if (isOnSpeaker() && target?.trackId !== now.trackId) phase = "unloaded";
-    if (!isOnSpeaker()) return;
-    const isReady = !now.buffering && !now.stopped && !now.failed;
-    if ((phase === "loading" || phase === "reloading") && isReady) checkLanding(now, target);
-    const hasMoved = now.positionMs !== before.positionMs || now.playing;
-    const isAudible = now.playing && isReady;
-    if ((phase === "cued" && isAudible) || (phase === "heard" && hasMoved && !now.finished)) {
-      hear(before, now, soundedMs);
-    }
+    if (isOnSpeaker() && target?.trackId !== after.trackId) phase = "unloaded";
+    if (["loading", "reloading"].includes(phase) && isLoaded(after)) checkLanding(after, target);
     if (!isOnSpeaker()) return;
 
+    const beginsToSound = phase === "cued" && after.playing && isLoaded(after);
+    const goesOn = phase === "heard" && (after.playing || after.positionMs !== before.positionMs);
+    if ((beginsToSound || goesOn) && !after.finished) hear(before, after, soundedMs);
     // An error in a track's last second belongs to the next one, which was being opened.
-    const ranOut =
-      now.failed && phase === "heard" && isInLastSecond(now.positionMs, now.durationMs);
-    if (now.finished || ranOut) {
-      keeper.arrive();
-      leaveTrack({ type: "finish" });
-    } else if (now.failed) fail(keeper.target());
-    else if (now.needsReload) phase = "unloaded";
+    const isAtEnd = phase === "heard" && isInLastSecond(after.positionMs, after.durationMs);
+    if (after.finished || (after.failed && isAtEnd)) finishTrack();
+    else if (after.failed) fail(keeper.target());
+    else if (after.needsReload) phase = "unloaded";
   }
 
   async function itemOf(id) {
@@ -189,7 +178,6 @@ export function createSpeakerQueue(app, keeper, health) {
 
   return {
     reading: () => reading,
-    isOnSpeaker,
     hasBeenHeard: () => phase === "heard",
     failCurrent: () => fail(keeper.target()),
 
@@ -236,9 +224,7 @@ export function createSpeakerQueue(app, keeper, health) {
 
     skip(direction) {
       // The speaker's own skip keeps the next track that it has preloaded.
-      if (isOnSpeaker() && speaker.skip(direction)) return;
-      phase = keeper.skip(direction) ? phase : "over";
-      reload();
+      if (!isOnSpeaker() || !speaker.skip(direction)) skipInList(direction);
     },
 
     skipTo(trackId) {

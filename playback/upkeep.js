@@ -3,8 +3,8 @@ import { mayStart, outcomeOf } from "../rules/outcomes";
 import { loadLists, trackIdsInList } from "../storage/lists";
 import { createFileWatch } from "./fileWatch";
 import { faultNotice, LOOKING_FOR_FILES, silencePrompt, WAITING_TO_SAVE } from "./notices";
-import { NEEDED_TO_PLAY } from "./speakerOwner";
 import { createWakePlan } from "./wakePlan";
+import { NEEDED_TO_PLAY } from "./windowReview";
 
 // How long each state may be silent before a prompt says why.
 const PROMPT_AFTER_MS = {
@@ -109,6 +109,13 @@ export function createUpkeep(app, agenda, speakerOwner) {
         fileWatch.keepWatching(wantedFiles(now)),
         retryStorage(),
       );
+    },
+
+    /** An error is about to end the sound, and may come again at every try. */
+    promptForLostSound() {
+      const row = speakerOwner.current()?.session.row();
+      if (!row?.occurrence || row.state === "paused") return;
+      alarms.setPrompt(silencePrompt({ state: "blocked", endsAt: speakerOwner.current().endsAt }));
     },
 
     async announceFaults() {

@@ -14,7 +14,7 @@ export function soundedBetween(before, after) {
   const elapsedMs = after.uptimeMs - before.uptimeMs;
   const finishedMs = after.moved === 1 ? before.durationMs : 0;
   const distanceMs = finishedMs + after.positionMs - before.positionMs;
-  const explained = after.moved === 0 || after.moved === 1;
+  const explained = after.moved === 0 || (after.moved === 1 && after.didRunOut !== false);
   if (explained && distanceMs >= 0 && distanceMs <= elapsedMs + JITTER_MS) return distanceMs;
   return before.playing && !before.buffering ? elapsedMs : 0;
 }

@@ -7,7 +7,7 @@ import TextField from "../../ui/TextField";
 /** Renames a `group` or a `track`. */
 export default function RenameDialog({ group, track, onClose }) {
   const [text, setText] = useState(group ? group.name : track.displayTitle);
-  const { submit, refusal } = useSubmit();
+  const { submit, refusal } = useSubmit(text);
 
   async function save() {
     const rename = group ? renameGroup : renameTrack;

@@ -199,10 +199,10 @@ test("a thrown error releases the service and is logged, and the retry plays", a
     throw new Error("No decoder");
   };
   await family.until("07:00:01");
-  expect(phone.serviceIsRunning()).toBe(false);
+  expect([phone.serviceIsRunning(), phone.promptShown]).toEqual([false, true]);
   expect(storedValue(phone, "CrashLog")).toMatchObject([{ message: "No decoder" }]);
   phone.sabotage = {};
-  expect(await family.soundAt("07:00:21")).toEqual(["a1", 1]);
+  expect([await family.soundAt("07:00:21"), phone.promptShown]).toEqual([["a1", 1], false]);
 });
 
 test.each(["setPlan", "showSessionNotice", "getVolume", "acknowledgeWake", "hidePrompt"])(

@@ -13,6 +13,7 @@ const before = {
 test.each([
   ["plain playing", { positionMs: 9990, uptimeMs: 200 }, 190],
   ["running on into the next track", { moved: 1, positionMs: 300, uptimeMs: 500 }, 500],
+  ["Next just before the end", { moved: 1, didRunOut: false, positionMs: 0, uptimeMs: 50 }, 50],
   ["a seek back", { positionMs: 0, uptimeMs: 120 }, 120],
   ["a skip back", { moved: -1, positionMs: 9900, uptimeMs: 50 }, 50],
   ["an hour asleep", { positionMs: 9900, uptimeMs: 3_600_000 }, 100],

@@ -2,7 +2,6 @@
 // documents folder, whose full path can change with an app update.
 import { Directory, File, Paths } from "expo-file-system";
 import { grants } from "./grants";
-import { inspect } from "./inspect";
 import { pick } from "./picker";
 import { tryLoading } from "./trialLoad";
 
@@ -40,7 +39,8 @@ export const files = {
     }
   },
 
-  inspect: (picked) => inspect(new File(picked.uri)),
+  // Required on demand, to keep it off the path from alarm to sound.
+  inspect: (picked) => require("./inspect").inspect(new File(picked.uri)),
 
   /** A `uri` at which there is nothing, for a track whose address has passed to another file. */
   nowhere: (trackId) => `${COPY}${trackId}-lost`,

@@ -34,11 +34,15 @@ export default function StartButtons({ instant }) {
         </Lettering>
       )}
       <ButtonRow>
-        {canContinue && <ActionButton onPress={startFromTop}>From the top</ActionButton>}
+        {canContinue && (
+          <ActionButton style={styles.wide} onPress={startFromTop}>
+            From the top
+          </ActionButton>
+        )}
         <ActionButton
           kind="main"
           icon="play"
-          style={styles.main}
+          style={styles.wide}
           onPress={canContinue ? continueNow : startFromTop}
         >
           {canContinue ? "Continue now" : "Start"}
@@ -48,4 +52,4 @@ export default function StartButtons({ instant }) {
   );
 }
 
-const styles = StyleSheet.create({ main: { flexGrow: 1 } });
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });

@@ -12,6 +12,8 @@ import TrackName from "../shared/TrackName";
 import HoldUp from "./HoldUp";
 
 const HEIGHT = 184;
+// With larger text still, its words scroll, so that Pause stays on the screen.
+const MOST_GROWTH = 1.3;
 
 function describeEnd(endsAt, today, { offsetAt, uses24Hours }) {
   if (!endsAt) return "Until the list ends";
@@ -30,7 +32,7 @@ export default function NowPlaying({ nowPlaying }) {
     <ScrollView
       nestedScrollEnabled
       tabIndex={0}
-      style={{ height: HEIGHT * Math.max(1, fontScale) }}
+      style={{ height: HEIGHT * Math.min(Math.max(1, fontScale), MOST_GROWTH) }}
       contentContainerStyle={styles.content}
     >
       <Stack gap="hair">

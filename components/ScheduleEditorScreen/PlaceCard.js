@@ -84,4 +84,4 @@ export default function PlaceCard({ draft, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "40%" } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "40%", alignSelf: "stretch" } });

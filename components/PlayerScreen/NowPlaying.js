@@ -6,6 +6,7 @@ import { useToday } from "../../hooks/shared/useToday";
 import { dateAt, minuteAt } from "../../rules/calendar";
 import { nicknameOf } from "../../storage/queries";
 import Lettering from "../../ui/Lettering";
+import LongTitle from "../../ui/LongTitle";
 import Stack from "../../ui/Stack";
 import { formatTimeOfDay } from "../../utils/format";
 import TrackName from "../shared/TrackName";
@@ -36,12 +37,8 @@ export default function NowPlaying({ nowPlaying }) {
       contentContainerStyle={styles.content}
     >
       <Stack gap="hair">
-        <Lettering centred numberOfLines={1}>
-          {label}
-        </Lettering>
-        <Lettering centred>
-          {`${nicknameOf(state, profileId)} · ${describeEnd(endsAt, today, clock)}`}
-        </Lettering>
+        <LongTitle centred>{`${label} · ${nicknameOf(state, profileId)}`}</LongTitle>
+        <Lettering centred>{describeEnd(endsAt, today, clock)}</Lettering>
       </Stack>
       <HoldUp state={nowPlaying.state} />
       {trackId ? (

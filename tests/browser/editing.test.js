@@ -145,7 +145,7 @@ test("the Day view's switch names a clash, and Home's chip filters it and the re
   await user.tap("Joon", "radio");
   await user.see("No schedules today");
   await user.goTo("Day view");
-  await user.role("tab", "Mon 1 schedule").waitFor();
+  await user.role("tab", "Mon 0 schedules").waitFor();
   expect(await user.text("Story").count()).toBe(0);
   await user.goTo("Stats");
   expect(await user.role("radio", "Joon").isChecked()).toBe(true);

@@ -45,7 +45,7 @@ test("a schedule fills in the nickname and the order, but replaces none that was
   expect(chip("Random")).toBeChecked();
   expect(screen.getByText(/from the top for Joon.*choose Mina and Sequential/)).toBeOnTheScreen();
   await user.tap("Start");
-  expect(screen.getByText("Joon · Until the list ends")).toBeOnTheScreen();
+  expect(screen.getByText("Instant · Joon")).toBeOnTheScreen();
 });
 
 test("a schedule that Home's filter hides is listed, and plays for the nickname chosen there", async () => {

@@ -70,7 +70,7 @@ test("Play overrides what seems to be an internet call", async () => {
 
 test("an end after midnight is called tomorrow until it is today", async () => {
   const { user } = await playerAt("23:55", { plan: { start: "23:50", end: "00:20" } });
-  expect(screen.getByText("Mina · Until 00:20 tomorrow")).toBeOnTheScreen();
+  expect(screen.getByText("Until 00:20 tomorrow")).toBeOnTheScreen();
   await user.waitUntil([1, "00:00:01"]);
-  expect(screen.getByText("Mina · Until 00:20")).toBeOnTheScreen();
+  expect(screen.getByText("Until 00:20")).toBeOnTheScreen();
 });

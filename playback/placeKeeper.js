@@ -130,7 +130,7 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
     const switchesOrder = orderChanged();
     move(change);
     if (switchesOrder) {
-      move({ type: "switchOrder", order: source.read().order, leftTrackId: trackAt(before, 0) });
+      move({ type: "takeUpOrder", order: source.read().order, leftTrackId: trackAt(before, 0) });
       move({ type: "resume" });
     }
     return true;

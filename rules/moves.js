@@ -64,13 +64,13 @@ function shifted(list, byMs, { draw, durationOf }) {
   return withPosition(moved, Math.max(0, positionMs));
 }
 
-/** So that a switch to random order does not play one track twice running. */
-function clearOf(list, trackId, context) {
-  const drawn = withShuffle(list, context.draw);
+/** So that a switch to random order does not play one track twice running. Its turn comes next. */
+function clearOf(list, trackId, draw) {
+  const drawn = withShuffle(list, draw);
   const steps = findTurn(drawn, 0, 1, (id) => id !== trackId);
   if (!steps) return drawn;
-  const moved = jumpTo(drawn, trackAt(drawn, steps), context.draw);
-  return positionIn(drawn) > 0 ? withJumpFrom(moved, spotOf(drawn), context.now) : moved;
+  const moved = jumpTo(drawn, trackAt(drawn, steps), draw);
+  return isBarelyBegun(positionIn(drawn)) ? moved : { ...moved, unfinished: spotOf(drawn) };
 }
 
 const MOVES = {
@@ -155,10 +155,19 @@ const MOVES = {
     );
   },
 
-  switchOrder(list, { order, leftTrackId = trackAt(list, 0) }, context) {
+  /** In the editor. A half-heard turn in random order is left to be resumed. */
+  switchOrder(list, { order }, { draw }) {
     const switched = { ...list, order };
-    const isToRandom = isRandom(switched) && !isRandom(list);
-    return isToRandom && list.begun ? clearOf(switched, leftTrackId, context) : switched;
+    const followsSequential = !isRandom(list) && list.begun && list.playhead?.order !== "random";
+    const mayRepeat =
+      isRandom(switched) && followsSequential && isBarelyBegun(positionIn(switched));
+    return mayRepeat ? clearOf(switched, trackAt(list, 0), draw) : switched;
+  },
+
+  /** A change of order takes effect, now that the track that was playing has been left. */
+  takeUpOrder(list, { order, leftTrackId }, { draw }) {
+    const switched = { ...list, order };
+    return isRandom(switched) ? clearOf(switched, leftTrackId, draw) : switched;
   },
 
   /** A schedule has joined this list, and left its own place behind. */

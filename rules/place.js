@@ -28,7 +28,7 @@ export const START_OF_LIST = {
   playhead: null,
   // Counts the times that the place was set by hand, so that a session can tell.
   revision: 0,
-  // The spot in a half-heard file that failed.
+  // The spot in a half-heard track that had to be passed over, as when its file failed.
   unfinished: null,
   earlier: [],
   heardSinceJumpMs: null,

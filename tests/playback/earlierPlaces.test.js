@@ -162,3 +162,19 @@ test("a switch to random does not play the current track twice running, whatever
     expect(await family.soundAt("07:02:01")).toEqual(["a1", 1]);
   }
 });
+
+test("switching order and back loses nothing, even where both orders stand on one track", async () => {
+  for (let seed = 1; seed <= 6; seed += 1) {
+    const family = await familyWith({ seed, tracks: tracksOf(2, 600), plan: SHORT });
+    await family.editAt("12:00", { order: "random" });
+    await family.at("12:00", "movePlace", { ...story, bySeconds: 600 });
+    expect(await family.soundAt([1, "07:00"])).toEqual(["a1", 0]);
+    await family.editAt([1, "07:00:10"], { order: "sequential" });
+    await family.editAt([1, "07:00:15"], { order: "random" });
+    expect(await family.soundAt([1, "07:00:20"])).toEqual(["a1", 20]);
+    await family.editAt([1, "12:00"], { order: "sequential" });
+    expect(await family.soundAt([2, "07:00"])).toEqual(["a1", 110]);
+    await family.editAt([2, "12:00"], { order: "random" });
+    expect(await family.soundAt([3, "07:00"])).toEqual(["a1", 110]);
+  }
+});

@@ -52,20 +52,27 @@ function scheduleCalled(app, name) {
   throw new Error(`There is no schedule "${name}"`);
 }
 
+/** A schedule that joins another takes that one's tracks and order, as it does in the editor. */
+function sharingFields(app, name, sharesWith) {
+  if (!sharesWith) return sharesWith === null ? { sharesWith } : {};
+  const { id, listId } = scheduleCalled(app, sharesWith);
+  if (scheduleNamed(app, name)?.listId === listId) return {};
+  const { trackIds, order } = app.draftOf(app.store.get(), id);
+  return { sharesWith: id, trackIds, order };
+}
+
 export async function saveSchedule(app, schedule) {
-  const { nickname, start, end, days, tracks, sharesWith, ...fields } = schedule;
+  const { nickname, start, end, days, tracks = [], sharesWith, ...fields } = schedule;
   const profileId = await profileIdOf(app, nickname);
   return app.saveSchedule(app, {
     ...app.draftOf(app.store.get(), scheduleNamed(app, fields.name)?.id),
     ...fields,
-    ...(sharesWith !== undefined && {
-      sharesWith: sharesWith && scheduleCalled(app, sharesWith).id,
-    }),
     profileId,
     startMinute: minuteOf(start),
     endMinute: minuteOf(end),
     weekdays: days.reduce((bits, day) => bits | (1 << WEEK.indexOf(day)), 0),
     trackIds: trackIdsOf(app, tracks),
+    ...sharingFields(app, fields.name, sharesWith),
   });
 }
 

@@ -17,6 +17,14 @@ export function storedSessions(phone) {
   ];
 }
 
+/** The stored sessions, with what a running process has not written yet. */
+function sessionsOn(phone) {
+  const state = phone.process?.runtime.store.get() ?? {};
+  const inMemory = Object.keys(state).filter((name) => /^sessions:|^openSessions$/.test(name));
+  const rows = [...storedSessions(phone), ...inMemory.flatMap((name) => state[name])];
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
 /** What the speaker played, with stretches that follow on without a break joined. */
 export function heardOn(phone) {
   const joined = [];
@@ -34,7 +42,7 @@ export function heardOn(phone) {
 
 export function resultsOf(phone) {
   const nicknames = new Map(storedValue(phone, "Profile").map((row) => [row.id, row.nickname]));
-  const sessions = storedSessions(phone);
+  const sessions = sessionsOn(phone);
   const listened = {};
   for (const { profileId, listenedByDate } of sessions) {
     const days = (listened[nicknames.get(profileId)] ??= {});

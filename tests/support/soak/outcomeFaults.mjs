@@ -1,9 +1,9 @@
 // Holds each stored outcome to what the speaker played.
 import { storedValue } from "../phone/scenario.mjs";
 import { DAY, MINUTE, ownerOf } from "./plans.mjs";
-import { hasNoFiles } from "./silenceFaults.mjs";
 import { overrunMs } from "./soundFaults.mjs";
 import { between, lengthOf, total, within } from "./stretches.mjs";
+import { hasNoFiles } from "./world.mjs";
 
 const PLAYED_SHARE = 0.9;
 const LOST_PER_CRASH_MS = 5000;

@@ -1,6 +1,7 @@
 // Silence that should not have been: with nothing in the way, or for two minutes without a word.
 import { MINUTE, ownerOf, SECOND, TRACKS } from "./plans.mjs";
 import { between, firstIndex, gapsIn, lengthOf } from "./stretches.mjs";
+import { hasNoFiles } from "./world.mjs";
 
 const WORDLESS_MS = 2 * MINUTE;
 const BACK_AFTER_CRASH_MS = 3 * MINUTE;
@@ -18,9 +19,6 @@ const MOST_LOADS_IN_A_ROW = 4;
 
 const PRESSES_OF_PLAY = ["play", "tapPrompt"];
 
-const isGone = (world) => (track) => world.goneTracks.includes(track);
-export const hasNoFiles = ({ window, world }) => window.schedule.tracks.every(isGone(world));
-
 /** Gives each span the instants until which the app may be `closed`, or `looking` for files. */
 function withDelays({ spans, phone }) {
   let [crashedUntil, bootingUntil, lookingUntil, goneSince] = [0, 0, 0, null];
@@ -28,7 +26,7 @@ function withDelays({ spans, phone }) {
     const { from, entry, window, occurrence } = span;
     if (entry?.crashed) crashedUntil = from + BACK_AFTER_CRASH_MS;
     if (entry?.do === "powerOn") bootingUntil = from + BACK_AFTER_BOOT_MS;
-    if (entry?.do === "openApp") [crashedUntil, bootingUntil, lookingUntil] = [0, 0, 0];
+    if (entry?.do === "openApp") [crashedUntil, lookingUntil] = [0, 0];
     // No alarm backs up a service that was started from the screen, so the watchdog must.
     if (entry?.do === "openApp" && between(phone.tasksLost, from, from).length > 0)
       crashedUntil = from + BACK_AFTER_CRASH_MS;
@@ -70,7 +68,8 @@ function followsStall({ from }, name, { heard, log }) {
 function patienceMs(span, nearby) {
   const most = (field) => Math.max(...nearby.map(({ world }) => world[field]));
   const isWorthWaitingFor = (track) =>
-    TRACKS[track] > HALF_HEARD_SECONDS && nearby.some(({ world }) => isGone(world)(track));
+    TRACKS[track] > HALF_HEARD_SECONDS &&
+    nearby.some(({ world }) => world.goneTracks.includes(track));
   const retryMs = span.window.schedule.tracks.some(isWorthWaitingFor) ? HALF_HEARD_RETRY_MS : 0;
   // A list that has not been read yet waits for the write that is under way.
   return NOTICING_MS + MOST_LOADS_IN_A_ROW * most("loadingMs") + most("writeMs") + retryMs;

@@ -3,6 +3,7 @@
 import { LOST_SONG, MINUTE, ownerOf, SECOND, SONGS } from "./plans.mjs";
 import { between, lengthOf, total, within } from "./stretches.mjs";
 import { minutesOf, openWindows, windowOn, windowsFrom } from "./windows.mjs";
+import { hasNoFiles } from "./world.mjs";
 
 const SONGS_MS = total(Object.values(SONGS), (seconds) => seconds * SECOND);
 const RECENT_OCCURRENCES = 40;
@@ -114,6 +115,8 @@ export function retell({ phone, log }, heard) {
     if (session && !session.isInstant) {
       press(entry, () => Object.assign(open, { isStopped: true }));
     } else if (!session && [undefined, "paused"].includes(holdOnOpen())) doubt(open);
+    // A window that has failed does not take the speaker back until it is known to play.
+    if (open?.spans.some(hasNoFiles)) doubt(open);
     instant = { isPaused: false, leftMs: Infinity, endsByClock: Infinity, ...fields };
   }
 

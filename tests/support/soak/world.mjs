@@ -34,6 +34,10 @@ export function worldAfter(before, event) {
   return { ...world, goneTracks: world.isCardOut ? Object.keys(TRACKS) : world.deletedTracks };
 }
 
+export function hasNoFiles({ window, world }) {
+  return window.schedule.tracks.every((track) => world.goneTracks.includes(track));
+}
+
 export function phoneStateOf(phone) {
   return {
     isOn: phone.isOn,

@@ -10,6 +10,7 @@ import {
   ownerOf,
   SECOND,
   SONGS,
+  steadyTracksOf,
   timesOf,
   TRACKS,
   usualSchedule,
@@ -109,7 +110,7 @@ const OF_THE_PHONE = {
 
 const OF_OTHER_APPS = {
   call: ({ dice }) => inTurn(dice, 3 * MINUTE, ["callStart"], ["callEnd"]),
-  briefLoss: ({ dice }) => inTurn(dice, dice.any([MINUTE, 4 * MINUTE]), BRIEF_LOSS, ["focusBack"]),
+  briefLoss: ({ dice }) => inTurn(dice, dice.any([MINUTE, 8 * MINUTE]), BRIEF_LOSS, ["focusBack"]),
   lastingLoss: ({ dice }) => inTurn(dice, MINUTE, LASTING_LOSS, ["focusBack"], ["play"]),
   playInBriefLoss: ({ dice }) =>
     inTurn(dice, MINUTE, BRIEF_LOSS, [dice.any(["play", "tapPrompt"])], ["focusBack"]),
@@ -133,6 +134,14 @@ const OF_FILES = {
     const fields = { tracks: [dice.any(fickleTracksOf(plan))] };
     return inTurn(dice, DAY, ["deleteFiles", fields], ["restoreFiles", fields]);
   },
+  mostFilesGone({ plan, dice, opensInMs }) {
+    if (plan.order !== "random" || dice.chance(0.5)) return [];
+    const fields = { tracks: steadyTracksOf(plan).slice(2) };
+    return [
+      [opensInMs - MINUTE, "deleteFiles", fields],
+      [opensInMs + DAY / 2, "restoreFiles", fields],
+    ];
+  },
   stall: (scene) => flawed(scene, (stallsAt) => ({ stallsAt })),
   damage: (scene) =>
     flawed(scene, (breaksAt) => ({ breaksAt, mendsAt: breaksAt + scene.dice.any([5, Infinity]) })),
@@ -154,6 +163,9 @@ const OF_THE_FAMILY = {
   ],
   button: ({ dice }) =>
     once(dice.any(["next", "lockScreenNext", "previous", "restart", "openApp"])),
+  // Enough tracks in one session to overfill the speaker's queue.
+  drummingOnNext: ({ dice }) =>
+    dice.chance(0.15) ? Array.from({ length: 120 }, (_, tap) => [tap * 100, "lockScreenNext"]) : [],
   stop: (scene) => inTurn(scene.dice, 3 * MINUTE, ["stopToday"], undoSkip(scene)),
   skipDay: (scene) => [
     [-scene.dice.below(MINUTE), "skipDay", { name: scene.plan.name, date: scene.date }],

@@ -42,12 +42,13 @@ function heardRange({ name, spans }, heard, crashes) {
 }
 
 function fittingResults(occurrence, heardMs) {
-  const { spans, isSkipped, isSilenced, isUnsure } = occurrence;
-  const byTime = spans.flatMap((span) => {
-    const { start, end } = span.window;
-    if (heardMs > 0) return heardMs >= PLAYED_SHARE * (end - start) ? "played" : "partly";
-    return hasNoFiles(span) ? ["failed", "missed"] : "missed";
-  });
+  const { spans, isSkipped, isSilenced, isUnsure, endedAs } = occurrence;
+  // A window that edits gave several lengths may be measured by any of them.
+  const windows = [...spans.map(({ window }) => window), endedAs ?? spans[0].window];
+  const byShare = ({ start, end }) =>
+    heardMs >= PLAYED_SHARE * (end - start) ? "played" : "partly";
+  const unheard = spans.some(hasNoFiles) ? ["failed", "missed"] : ["missed"];
+  const byTime = heardMs > 0 ? windows.map(byShare) : unheard;
   if (isUnsure) return [...byTime, "skipped", "silent"];
   if (isSilenced) return isSkipped ? ["silent", "skipped"] : ["silent"];
   return isSkipped ? ["skipped"] : byTime;

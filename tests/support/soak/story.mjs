@@ -50,6 +50,7 @@ export function retell({ phone, log }, heard) {
   function leaveOpen(now) {
     const own = windowOn(world.schedules[open.name], open.date, world);
     if (!(own?.end <= now) || open.ranToMinute >= own.closingMinute) return;
+    open.endedAs = own;
     const wasSounding = within(heard, now - 1, now).some(
       ({ track }) => ownerOf(track) === open.name,
     );

@@ -143,8 +143,8 @@ test("check 12: instant play from 20:50 stops at 21:00, and records about 10 min
   await user.setClock(seoul(0, "20:50"));
   await user.tap("Start");
   await user.hear("Track 1");
-  await user.see(/^Instant$/);
-  await user.see("Mina · Until 21:00");
+  await user.see("Instant · Mina");
+  await user.see("Until 21:00");
   await user.role("button", "Stop").waitFor();
   await user.skipAhead(
     (seoul(0, "20:59:58") - (await user.page.evaluate(() => Date.now()))) / 1000,

@@ -15,7 +15,7 @@ function entryFaults({ phone, log, spans }) {
     if (seen.isSounding && !windowsFrom(at, world).some(isNextAlarm)) {
       return { at, text: "the phone's next alarm was no window's start" };
     }
-    const hasWork = ({ window, instant }) => window || instant;
+    const hasWork = (span) => span.window || span.instant || span.world.writeMs > 0;
     if (seen.hasService && !within(spans, at - TIDYING_MS, at + 1).some(hasWork)) {
       return { at, text: "the service was running with nothing to do" };
     }

@@ -56,7 +56,7 @@ export function usualSchedule({ name, nickname, start, minutes, order, tracks })
     order,
     ...timesOf(minuteOf(start), minutes),
     tracks: Object.keys(tracks),
-    days: EVERY_DAY,
+    days: name === "a" ? EVERY_DAY.slice(0, 5) : EVERY_DAY,
     enabled: true,
     playInSilent: name !== "e",
   };

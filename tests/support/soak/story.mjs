@@ -73,6 +73,8 @@ export function retell({ phone, log }, heard) {
     if (open && notices.some(({ text }) => text.includes("silent"))) {
       Object.assign(open, { isSilenced: true, changedAt: from });
     }
+    // A window that has failed does not take the speaker until it is known to play.
+    if (instant && open?.spans.some(hasNoFiles)) doubt(open);
     const [hold, isUnsure] = [holdOnOpen(), Boolean(open) && unsureDays.has(dayOf(open))];
     if (instant && open && !hold && !isUnsure) {
       // The window's list is read behind the write that is under way.
@@ -93,6 +95,8 @@ export function retell({ phone, log }, heard) {
   function press({ at, seen: { session } }, onWindow, onInstant) {
     if (session.isInstant) return instant && onInstant();
     if (session.name !== open?.name) return doubt(open);
+    // While storage is slow, a session that has failed keeps its notification for a while.
+    if (at < writesEndBy && open.spans.some(hasNoFiles)) doubt(open);
     open.changedAt = at;
     return onWindow();
   }
@@ -116,8 +120,6 @@ export function retell({ phone, log }, heard) {
     if (session && !session.isInstant) {
       press(entry, () => Object.assign(open, { isStopped: true }));
     } else if (!session && [undefined, "paused"].includes(holdOnOpen())) doubt(open);
-    // A window that has failed does not take the speaker back until it is known to play.
-    if (open?.spans.some(hasNoFiles)) doubt(open);
     instant = { isPaused: false, leftMs: Infinity, endsByClock: Infinity, ...fields };
   }
 

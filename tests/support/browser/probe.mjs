@@ -62,6 +62,15 @@ export function installProbe(startsAt) {
       return audio ? { title, seconds: audio.currentTime, volume: audio.volume } : null;
     },
 
+    /** Skips ahead by up to `ms`, but not into the track's last second. Returns how far it went. */
+    skipWithinTrack(ms) {
+      const audio = sounding();
+      const skipped = audio ? Math.min(ms, (audio.duration - audio.currentTime - 1) * 1000) : 0;
+      if (skipped <= 0) return 0;
+      probe.skipAhead(Math.ceil(skipped));
+      return Math.ceil(skipped);
+    },
+
     /** Time passes for the clock and the sound alike, within one track. */
     skipAhead(ms) {
       moveClock(ms);

@@ -71,17 +71,19 @@ async function addFamilyData(user, look, { first, second, book, chapter }) {
 }
 
 async function listenOnEarlierDays(user) {
-  for (const [day, minutes] of [9, 6, 12, 5].entries()) {
+  for (const [day, minutes] of [19.8, 19.8, 12, 19.8].entries()) {
+    await user.setClock(seoul(day, "06:30"));
+    await user.listenFor(19.8, seoul(day, "06:50"));
     await user.setClock(seoul(day, "07:00"));
     await user.listenFor(minutes, seoul(day, "07:20"));
     await user.setClock(seoul(day, "20:00"));
-    await user.listenFor(2, seoul(day, "20:30"));
+    await user.listenFor(29.8, seoul(day, "20:30"));
   }
 }
 
 async function fullScreens(user, look, { first, book, chapter }) {
   await user.setClock(seoul(4, "06:30"));
-  await user.listenFor(18, seoul(4, "06:50"));
+  await user.listenFor(19.8, seoul(4, "06:50"));
   await user.setClock(seoul(4, "07:00"));
   await user.hear();
   await user.skipAhead(6 * 60);
@@ -121,6 +123,8 @@ async function fullScreens(user, look, { first, book, chapter }) {
   await user.goTo("Day view");
   await user.tap(new RegExp(`^${book}`));
   await look("editor");
+  await user.role("button", "Start over").scrollIntoViewIfNeeded();
+  await look("editor-place");
   await user.role("button", `Drag ${chapter(3)}`).scrollIntoViewIfNeeded();
   await look("editor-tracks");
   await user.tap(new RegExp(`^${chapter(2)}`));

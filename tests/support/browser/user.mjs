@@ -159,10 +159,13 @@ function actionsOn(page) {
       await page.waitForFunction((until) => Date.now() > until, instant);
     },
 
-    /** Lets `minutes` of the current track go by, and then ends the window that closes at `end`. */
+    /** Lets `minutes` of sound go by, and then ends the window that closes at `end`. */
     async listenFor(minutes, end) {
-      await user.hear();
-      await user.skipAhead(minutes * 60);
+      for (let leftMs = minutes * 60_000; leftMs > 0; ) {
+        await user.hear();
+        leftMs -= await page.evaluate((ms) => window.probe.skipWithinTrack(ms), leftMs);
+        if (leftMs > 0) await page.waitForTimeout(500);
+      }
       await user.setClock(end);
       await user.waitForSilence();
     },

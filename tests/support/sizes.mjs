@@ -1,4 +1,5 @@
-// Stored values of a given size, in format 1, for the benchmark and the tests of limits.
+// Stored values of a given size, for the benchmark and the tests of limits. They are in format 1,
+// and the first start migrates them.
 import { seededRandom } from "./phone/random.mjs";
 import { dateOn, seoul } from "./seoul.mjs";
 

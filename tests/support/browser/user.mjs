@@ -161,7 +161,7 @@ function actionsOn(page) {
 
     /** Lets `minutes` of sound go by, and then ends the window that closes at `end`. */
     async listenFor(minutes, end) {
-      for (let leftMs = minutes * 60_000; leftMs > 0; ) {
+      for (let leftMs = minutes * 60_000; leftMs > 0;) {
         await user.hear();
         leftMs -= await page.evaluate((ms) => window.probe.skipWithinTrack(ms), leftMs);
         if (leftMs > 0) await page.waitForTimeout(500);

@@ -7,7 +7,7 @@ import { createInstantPlay } from "./instantPlay";
 import { sessionNotice } from "./notices";
 import { createSpeakerOwner } from "./speakerOwner";
 import { createUpkeep } from "./upkeep";
-import { createWindowReview } from "./windowReview";
+import { createWindowReview, NEEDED_TO_PLAY } from "./windowReview";
 
 const RETRY_AFTER_ERROR_MS = 10 * SECOND_MS;
 
@@ -142,7 +142,8 @@ export function createEngine({ store, device, crashReporter }) {
   /** Anything may have changed since the last run: the clock, the zone, the alarms, the storage. */
   async function lookAfresh() {
     const opening = store.open();
-    if (!speakerOwner.current()) await opening;
+    // Otherwise it has nothing that is worth waiting for behind a slow write.
+    if (!speakerOwner.current() && !store.isWhole(...NEEDED_TO_PLAY)) await opening;
     agenda.forget();
     upkeep.forget();
   }

@@ -1,7 +1,6 @@
 // Closes a session's row, and stores all that it leaves.
-import { MINUTE_MS } from "../constants/time";
 import { dateAt, monthOf, toIso } from "../rules/calendar";
-import { closingMinute, occurrenceId, occurrencesOn, windowMinutes } from "../rules/occurrences";
+import { closingMinute, occurrenceId, occurrencesOn } from "../rules/occurrences";
 import { concluded, withOutcomes } from "../rules/outcomes";
 import { sessionsIn } from "../storage/collections";
 import { withSkipDay } from "../storage/occurrenceEdits";
@@ -9,11 +8,6 @@ import { byId, patchRow, upsertRow } from "../utils/rows";
 
 export function historyNameFor({ date }) {
   return sessionsIn(monthOf(date));
-}
-
-function windowHasEnded(schedule, date, clock) {
-  const [occurrence] = occurrencesOn(date, [schedule], clock.offsetAt);
-  return Boolean(occurrence) && clock.now() >= occurrence.end;
 }
 
 function stateOf(ending, ranToEnd) {
@@ -34,7 +28,7 @@ function causeOfRest(row, ending, { schedule, ranToEnd }) {
   return wasEdited || !(ranToEnd || ending === "ended") ? "edited" : "late";
 }
 
-function outcomeChanges(state, row, ending, { schedule, ranToEnd, clock }) {
+function outcomeChanges(state, row, ending, { schedule, planned, ranToEnd, clock }) {
   const { occurrence } = row;
   const skipDays =
     ending === "stopped"
@@ -50,7 +44,7 @@ function outcomeChanges(state, row, ending, { schedule, ranToEnd, clock }) {
       // Its end may have been moved to before now.
       windowMs:
         hasEnded && ending === "closed"
-          ? Math.min(occurrence.windowMs, windowMinutes(schedule) * MINUTE_MS)
+          ? Math.min(occurrence.windowMs, planned.end - planned.start)
           : occurrence.windowMs,
       silentFor: causeOfRest(row, ending, { schedule, ranToEnd }),
       ranToMinute: hasEnded ? closingMinute(schedule) : undefined,
@@ -80,7 +74,8 @@ export function fileSession({ store, device: { clock } }, row, ending) {
   const state = store.get();
   const { date, savedAt, listId, occurrence, ignoresCommunication, ...kept } = row;
   const schedule = byId(state.schedules).get(occurrence?.scheduleId);
-  const ranToEnd = Boolean(schedule) && windowHasEnded(schedule, occurrence.date, clock);
+  const [planned] = schedule ? occurrencesOn(occurrence.date, [schedule], clock.offsetAt) : [];
+  const ranToEnd = clock.now() >= planned?.end;
   const changes = { openSessions: state.openSessions.filter(({ id }) => id !== row.id) };
 
   // Another try at a failed window is no session unless it was heard.
@@ -95,7 +90,10 @@ export function fileSession({ store, device: { clock } }, row, ending) {
     changes.profiles = patchRow(state.profiles, profile.id, { hasListened: true });
   }
   if (schedule && ending !== "handedOver") {
-    Object.assign(changes, outcomeChanges(state, row, ending, { schedule, ranToEnd, clock }));
+    Object.assign(
+      changes,
+      outcomeChanges(state, row, ending, { schedule, planned, ranToEnd, clock }),
+    );
   }
   store.stage(changes);
   store.settled();

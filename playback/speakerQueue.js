@@ -138,6 +138,9 @@ export function createSpeakerQueue(app, keeper, health) {
     if ((beginsToSound || goesOn) && !after.finished) hear(before, after, soundedMs);
     // An error in a track's last second belongs to the next one, which was being opened.
     const isAtEnd = phase === "heard" && isInLastSecond(after.positionMs, after.durationMs);
+    if (after.finished && phase === "heard") {
+      health.noteEnd(after.trackId, after.positionMs, after.durationMs);
+    }
     if (after.finished || (after.failed && isAtEnd)) finishTrack();
     else if (after.failed) fail(keeper.target());
     else if (after.needsReload) phase = "unloaded";

@@ -1,4 +1,5 @@
-import { findGoneFiles } from "../storage/missingFiles";
+import { isRandom } from "../rules/place";
+import { findGoneFiles, isGone } from "../storage/missingFiles";
 import { deservesRecovery } from "./recovery";
 
 // Bounds one pass over missing files, so that a long run of them cannot hold up the window's end.
@@ -8,6 +9,8 @@ const MOST_SKIPS_AT_ONCE = 200;
 export function createTrackFinder(app, keeper, health) {
   const { store, device } = app;
   let firstGoneId = null;
+  let isFirstSearch = keeper.isSessionUnbegun() && isRandom(keeper.list());
+  let isFirstTurnFitted = !isFirstSearch;
   let fittedTo = store.get().tracks;
 
   const isThere = (id) => device.files.exists(health.trackOf(id).uri);
@@ -27,6 +30,14 @@ export function createTrackFinder(app, keeper, health) {
     return Boolean(id) && isThere(id);
   }
 
+  /** A round that was drawn around missing files must be mended before it goes on. One file tells. */
+  async function isOutageOver() {
+    if (!isFirstSearch) return false;
+    isFirstSearch = false;
+    const goneId = keeper.list().trackIds.find((id) => isGone(health.trackOf(id)));
+    return Boolean(goneId) && isThere(goneId);
+  }
+
   return {
     refit,
 
@@ -42,6 +53,9 @@ export function createTrackFinder(app, keeper, health) {
      * worth waiting for), "someBack" (files passed over are back), "notYet" or "nothing".
      */
     async find() {
+      if (await isOutageOver()) return { found: "someBack" };
+      if (!isFirstTurnFitted) keeper.move({ type: "fitFirstTurn" });
+      isFirstTurnFitted = true;
       for (let skips = 0; skips < MOST_SKIPS_AT_ONCE; skips += 1) {
         const target = keeper.target();
         if (target && !(await isThere(target.trackId))) {

@@ -23,7 +23,7 @@ import {
   withShuffle,
   withTracks,
 } from "./place";
-import { beginNewRound } from "./shuffle";
+import { beginNewRound, fitShuffle } from "./shuffle";
 
 const LONGEST_PLAIN_SEEK_MS = MINUTE_MS;
 
@@ -153,6 +153,16 @@ const MOVES = {
       }),
       withTracks(list, trackIds, draw),
     );
+  },
+
+  /** Before a session's first sound. Files that are back may make its first turn come too soon. */
+  fitFirstTurn(list, move, { draw }) {
+    const { shuffle, trackIds, heardSinceJumpMs } = list;
+    const wasChosen = heardSinceJumpMs === 0;
+    const isTurnOpen =
+      shuffle?.turn === shuffle?.reached && shuffle?.positionMs === 0 && !wasChosen;
+    if (!isRandom(list) || !isTurnOpen) return list;
+    return { ...list, shuffle: fitShuffle(shuffle, trackIds, draw, { isTurnOpen }) };
   },
 
   /** In the editor. A half-heard turn in random order is left to be resumed. */

@@ -89,8 +89,11 @@ export function passOverTurns(shuffle, steps, trackIds, draw) {
   return replenish({ ...shuffle, rounds, turn: shuffle.reached, positionMs: 0 }, trackIds, draw);
 }
 
-/** Fits a shuffle to an edited list, or to news of missing files, changing as little as it can. */
-export function fitShuffle(shuffle, trackIds, draw) {
+/**
+ * Fits a shuffle to an edited list, or to news of missing files, changing as little as it can.
+ * With `isTurnOpen`, the furthest turn has not begun, and may go to another track.
+ */
+export function fitShuffle(shuffle, trackIds, draw, { isTurnOpen } = {}) {
   const listed = new Set(trackIds);
   const stillListed = (ids) => ids.filter((id) => listed.has(id));
   const turns = shuffle.rounds.flat();
@@ -98,13 +101,14 @@ export function fitShuffle(shuffle, trackIds, draw) {
   const underWay = shuffle.rounds[current];
 
   const heard = stillListed(underWay.slice(0, index + 1));
+  const fixedCount = isTurnOpen ? heard.length - 1 : heard.length;
   const toCome = stillListed(underWay.slice(index + 1));
   const inRound = new Set(underWay);
   const added = trackIds.filter((id) => !inRound.has(id) && !draw.isMissing(id));
   for (const id of added) insertAnywhere(toCome, id, draw.random);
 
   const rounds = shuffle.rounds.slice(0, current).map(stillListed);
-  rounds.push(mendRound(byLatestTurn(rounds), [...heard, ...toCome], heard.length, draw));
+  rounds.push(mendRound(byLatestTurn(rounds), [...heard, ...toCome], fixedCount, draw));
   for (const later of shuffle.rounds.slice(current + 1).map(stillListed)) {
     if (later.length < trackIds.length) break;
     rounds.push(mendRound(byLatestTurn(rounds), later, 0, draw));

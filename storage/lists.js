@@ -4,6 +4,7 @@ import { START_OF_LIST } from "../rules/place";
 import { countTurns } from "../rules/shuffle";
 import { byId, perCollection } from "../utils/rows";
 import { recordsOfList } from "./collections";
+import { isGone } from "./missingFiles";
 
 const trackIdsByList = perCollection(() => new Map());
 
@@ -102,7 +103,6 @@ export function durationOf(state, trackId) {
 /** What `movePlace` needs besides the list and the move. */
 export function moveContext(state, now, random) {
   // A file that was there but would not play is tried again, and so keeps its distance in a round.
-  const isGone = (track) => Boolean(track?.missing && !track.unplayable);
   return {
     now,
     draw: { random, isMissing: (id) => isGone(byId(state.tracks).get(id)) },

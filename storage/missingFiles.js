@@ -4,6 +4,10 @@ import { byId } from "../utils/rows";
 // A check of a file blocks, so a long search gives way now and then.
 const CHECKS_AT_ONCE = 50;
 
+export function isGone(track) {
+  return Boolean(track?.missing && !track.unplayable);
+}
+
 /** `fieldsById` is a Map. All of it costs one change of the library. */
 export function patchTracks(store, fieldsById) {
   if (fieldsById.size === 0) return;
@@ -20,9 +24,7 @@ export function markFound(store, trackIds) {
 /** Clears the badge of each track whose file had gone and is back. Resolves to whether any was. */
 export async function findGoneFiles({ store, device }, trackIds) {
   const library = byId(store.get().tracks);
-  const gone = (trackIds?.map((id) => library.get(id)) ?? store.get().tracks).filter(
-    (track) => track?.missing && !track.unplayable,
-  );
+  const gone = (trackIds?.map((id) => library.get(id)) ?? store.get().tracks).filter(isGone);
   const found = [];
   for (const [index, { id, uri }] of gone.entries()) {
     if (await device.files.exists(uri)) found.push(id);

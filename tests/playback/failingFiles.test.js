@@ -110,6 +110,19 @@ describe("a stored duration", () => {
     expect(await family.earlierPlaces()).toEqual([["start", "a1", 0]]);
   });
 
+  test("is corrected when the last track of a list that plays once runs out", async () => {
+    const family = await familyWith({ tracks: { a1: 11_000 }, plan: null });
+    putFile(family.phone, "a1", { seconds: 60, estimate: 11_000 });
+    await family.at("01:00", "playNow", {
+      nickname: "Mina",
+      tracks: ["a1"],
+      order: "sequential",
+      end: null,
+    });
+    await family.until("02:00");
+    expect(durationsOn(family)).toEqual([60_000]);
+  });
+
   test("ends nothing when the player's estimate is too short", async () => {
     const family = await familyWith({ tracks: { a1: 60, a2: 30 }, plan: SHORT });
     putFile(family.phone, "a1", { seconds: 900, estimate: 60 });
@@ -213,7 +226,7 @@ test.each([
       const before = family.turns().length;
       await family.until([5, "00:00"]);
       const turns = family.turns();
-      expect(smallestGap(turns.slice(count === 12 ? 0 : before))).toBeGreaterThanOrEqual(4);
+      expect(smallestGap(turns, count === 12 ? 0 : before)).toBeGreaterThanOrEqual(4);
       if (count === 12) expect(brokenRound(turns, Object.keys(tracksOf(12, 0)))).toBeNull();
     }
   },

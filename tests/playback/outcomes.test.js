@@ -160,3 +160,11 @@ test("Stop for today holds after a start has moved back onto an earlier outcome"
     [[0, "skipped", undefined, 480]],
   ]);
 });
+
+test("a window that a clock change makes an hour longer is judged by its real length", async () => {
+  const settings = { zone: "Europe/London", from: "2027-10-31T00:00:00Z" };
+  const family = await familyWith({ ...settings, plan: { start: "01:59", end: "02:00" } });
+  await family.at(Date.parse("2027-10-31T01:01:00Z"), "pause");
+  await family.until(Date.parse("2027-10-31T12:00:00Z"));
+  expect((await family.outcomes()).map(([, ...rest]) => rest)).toEqual([["partly", "paused", 120]]);
+});

@@ -7,12 +7,12 @@ export function brokenRound(turns, tracks) {
   return null;
 }
 
-/** The fewest other turns between two turns of one track. */
-export function smallestGap(turns) {
+/** The fewest other turns between two turns of one track, the later at index `from` or after. */
+export function smallestGap(turns, from = 0) {
   const lastTurn = new Map();
   return turns.reduce((smallest, track, turn) => {
     const gap = turn - (lastTurn.get(track) ?? -Infinity) - 1;
     lastTurn.set(track, turn);
-    return Math.min(smallest, gap);
+    return turn < from ? smallest : Math.min(smallest, gap);
   }, Infinity);
 }

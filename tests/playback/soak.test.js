@@ -1,9 +1,10 @@
 import { liveRandomDays } from "../support/soak/life.mjs";
 import { judge } from "../support/soak/verdict.mjs";
 
-test("a month of random mishaps breaks no rule", async () => {
-  const { faults, windows, crashes } = judge(await liveRandomDays(30, 7));
+test("two months of random mishaps break no rule", async () => {
+  const { faults, windows, unsureWindows, crashes } = judge(await liveRandomDays(60, 1));
   expect(faults).toEqual([]);
-  expect(windows).toBeGreaterThan(100);
-  expect(crashes).toBeGreaterThan(2);
-});
+  expect(windows).toBeGreaterThan(250);
+  expect(unsureWindows).toBeLessThan(windows / 10);
+  expect(crashes).toBeGreaterThan(20);
+}, 120_000);

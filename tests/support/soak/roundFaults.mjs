@@ -38,8 +38,8 @@ function faultsOf(plan, { heard, log }) {
 
   const tooSoon = cutAt(turns, log, losesTurns).flatMap((part) =>
     part.filter((turn, index) => {
-      // The place stays on its track through an outage, and a turn that one cut off is still owed.
-      if (!counts(turn) || isInOutage(part[index - 1])) return false;
+      if (!counts(turn)) return false;
+      // A turn that an outage cut off is still owed.
       const recent = part.slice(Math.max(0, index - leastGap), index);
       return recent.some(
         (one, at) => one.track === turn.track && (isInOutage(one) || !isInOutage(recent[at + 1])),

@@ -1,4 +1,5 @@
 // Silence that should not have been: with nothing in the way, or for two minutes without a word.
+import { NATIVE_CONSTANTS } from "../phone/wakeModule.mjs";
 import { MINUTE, ownerOf, SECOND, TRACKS } from "./plans.mjs";
 import { between, firstIndex, gapsIn, lengthOf } from "./stretches.mjs";
 import { hasNoFiles } from "./world.mjs";
@@ -27,10 +28,13 @@ function withDelays({ spans, phone }) {
     if (entry?.crashed) crashedUntil = from + BACK_AFTER_CRASH_MS;
     if (entry?.do === "powerOn") bootingUntil = from + BACK_AFTER_BOOT_MS;
     if (entry?.do === "openApp") [crashedUntil, lookingUntil] = [0, 0];
-    // No alarm backs up a service that was started from the screen, so the watchdog must.
-    if (entry?.do === "openApp" && between(phone.tasksLost, from, from).length > 0)
-      crashedUntil = from + BACK_AFTER_CRASH_MS;
     if (from === window?.start && !entry) crashedUntil = 0;
+    if (between(phone.tasksLost, from, from).length > 0) {
+      // An alarm rings again for its lost task. One that was started from the screen has only the watchdog.
+      const delayMs =
+        entry?.do === "openApp" ? BACK_AFTER_CRASH_MS : NATIVE_CONSTANTS.RETRY_DELAY_MS;
+      crashedUntil = Math.max(crashedUntil, from + delayMs);
+    }
 
     if (occurrence && occurrence !== spans[index - 1]?.occurrence) {
       const hasFailedBefore = occurrence.spans.some((one) => one.from < from && hasNoFiles(one));

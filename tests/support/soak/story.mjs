@@ -131,7 +131,10 @@ export function retell({ phone, log }, heard) {
   }
 
   /** A window that is open before and after an edit is the same occurrence, on whichever date. */
-  function carryOver({ askedAt, schedule: { name }, world: edited }) {
+  function carryOver({ askedAt, at, schedule: { name }, world: edited }) {
+    // Slow storage carried the edit past its own start, so it may or may not be a new occurrence.
+    const isOvertaken = ({ schedule, start }) => schedule.name === name && start > askedAt;
+    for (const { date } of openWindows(at, edited).filter(isOvertaken)) doubt({ name, date });
     const [before, after] = [world, edited].map((one) =>
       openWindows(askedAt, one).find(({ schedule }) => schedule.name === name),
     );
@@ -182,6 +185,8 @@ export function retell({ phone, log }, heard) {
     restart: () => instant?.leftMs < Infinity && Object.assign(instant, { leftMs: SONGS_MS }),
     skipDay(entry) {
       skippedDays.add(dayOf(entry));
+      // The skip is of a later start, and an edit may yet bring the earlier one back.
+      if (!stillToEnd(entry) && recent().some((one) => dayOf(one) === dayOf(entry))) doubt(entry);
       Object.assign(stillToEnd(entry) ?? {}, { isSkipped: true, reconsideredAt: entry.at });
     },
 
@@ -238,6 +243,15 @@ export function retell({ phone, log }, heard) {
       from = until;
     } while (from < last);
   });
-  for (const one of occurrences) one.isUnsure = unsureDays.has(dayOf(one));
+  // Two occurrences of one unsure day may have been played as one, and then have one outcome.
+  occurrences.forEach((one, index) => {
+    one.isUnsure = unsureDays.has(dayOf(one));
+    const neighbours = occurrences.slice(
+      Math.max(0, index - RECENT_OCCURRENCES),
+      index + RECENT_OCCURRENCES,
+    );
+    one.mayBeMerged =
+      one.isUnsure && neighbours.some((other) => other !== one && dayOf(other) === dayOf(one));
+  });
   return { spans, occurrences: occurrences.filter((one) => one.spans.length > 0) };
 }

@@ -64,6 +64,8 @@ export function retell({ phone, log }, heard) {
     const next = window ? occurrenceOf(window) : null;
     if (open && open !== next) leaveOpen(now);
     open = next;
+    // Its end was moved past now, so it goes on.
+    if (open?.ranToMinute < window?.closingMinute) open.ranToMinute = undefined;
     if (open?.mayHaveRunToMinute >= window?.closingMinute) doubt(open);
     if (instant?.leftMs <= 0 || instant?.endsByClock <= now + world.clockErrorMs) instant = null;
   }

@@ -25,27 +25,15 @@ export function trackIdsInList({ scheduleTracks }, listId) {
   return lists.get(listId);
 }
 
-function placeFields(list) {
-  const {
-    lastTrackIndex,
-    positionMs,
-    lap,
-    begun,
-    playhead,
-    revision,
-    unfinished,
-    heardSinceJumpMs,
-  } = list;
-  return {
-    lastTrackIndex,
-    positionMs,
-    lap,
-    begun,
-    playhead,
-    revision,
-    unfinished,
-    heardSinceJumpMs,
-  };
+const PLAIN_FIELDS = Object.keys(START_OF_LIST).filter(
+  (name) => name !== "shuffle" && name !== "earlier",
+);
+
+/** The fields that a list and its small record have in common. */
+function placeFields(source) {
+  const fields = {};
+  for (const name of PLAIN_FIELDS) fields[name] = source[name];
+  return fields;
 }
 
 /** The index is out of step with the track only if a row of the list was lost. */

@@ -135,6 +135,17 @@ test("an edit is refused while its collection is unread, until the parent goes o
   expect(await schedules()).toMatchObject([{ name: "Again" }]);
 });
 
+test("an edit that only looks at an unread collection says so, and concludes nothing", async () => {
+  const family = await familyWith();
+  const draft = await family.phone.use((app) =>
+    app.draftOf(app.store.get(), app.store.get().schedules[0].id),
+  );
+  family.phone.keyValue.failRead = (key) => key === "Profile";
+  await expect(family.phone.use((app) => app.saveSchedule(app, draft))).rejects.toThrow(
+    "can't read your nicknames",
+  );
+});
+
 describe.each([false, true])("with the idle process kept alive: %s", (keepsIdleProcess) => {
   test.each(["Schedule", "ScheduleTrack", "Track", null])(
     "a read of %s that throws for a while loses no alarm, place or list",
@@ -198,7 +209,7 @@ test("a write that fails once is made again, though nothing more changes", async
   await family.until("07:01:01");
   let failures = 1;
   family.phone.keyValue.failWrite = () => failures-- > 0;
-  await family.at("07:01:02", "pause");
+  await family.at("07:01:02", "stopToday");
   await family.at("07:02", "kill");
   expect(await family.soundAt("07:06")).toBeNull();
 });

@@ -16,6 +16,7 @@ export function createFileWatch(app) {
   const { clock } = device;
   let watched = null;
   let isLooking = false;
+  let isLookAskedFor = false;
 
   /** Only a failed window pays for trial loads: in a playing list each file gets its turn. */
   async function findUnplayable(own, trackIds) {
@@ -45,7 +46,7 @@ export function createFileWatch(app) {
 
   return {
     lookNow() {
-      if (watched) watched.nextLookAt = -Infinity;
+      isLookAskedFor = true;
     },
 
     /**
@@ -53,7 +54,7 @@ export function createFileWatch(app) {
      * the files have been waited for. Returns how soon to call this again.
      */
     keepWatching(wanted) {
-      if (!wanted) watched = null;
+      if (!wanted) [watched, isLookAskedFor] = [null, false];
       if (!wanted) return Infinity;
       if (isLooking) return SECOND_MS;
       const intervalMs = wanted.sinceMs < LOOK_OFTEN_FOR_MS ? OFTEN_MS : SELDOM_MS;
@@ -62,7 +63,8 @@ export function createFileWatch(app) {
         const firstInMs = wanted.hasFailed ? OFTEN_MS - wanted.sinceMs : 0;
         watched = { key: wanted.key, nextLookAt: clock.uptime() + firstInMs, trialLoads: 0 };
       }
-      if (watched.nextLookAt <= clock.uptime()) {
+      if (isLookAskedFor || watched.nextLookAt <= clock.uptime()) {
+        isLookAskedFor = false;
         watched.nextLookAt = clock.uptime() + intervalMs;
         look(watched, wanted);
       }

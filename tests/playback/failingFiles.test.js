@@ -167,6 +167,15 @@ describe("a window whose files have all gone", () => {
     expect([await family.soundAt("07:09:01"), family.notices().length]).toEqual([["a1", 1], 1]);
   });
 
+  test("looks at once when the app is opened, in a new process too", async () => {
+    const family = await familyWith();
+    await forEachTrack(family, "01:00", "deleteFile", 3);
+    await forEachTrack(family, "07:00:05", "restoreFile", 3);
+    await family.at("07:00:05", "kill");
+    await family.at("07:00:10", "openApp");
+    expect(await family.soundAt("07:00:11")).toEqual(["a1", 1]);
+  });
+
   test("plays when files that would not load are mended", async () => {
     const family = await familyWith({ tracks: tracksOf(1, 600) });
     await family.at("01:00", "replaceFile", { ...a1, seconds: 0 });

@@ -211,6 +211,7 @@ test("a write that fails once is made again, though nothing more changes", async
   family.phone.keyValue.failWrite = () => failures-- > 0;
   await family.at("07:01:02", "stopToday");
   await family.at("07:02", "kill");
+  await family.at("07:03", "openApp");
   expect(await family.soundAt("07:06")).toBeNull();
 });
 

@@ -151,6 +151,7 @@ export function createEngine({ store, device, crashReporter }) {
   /** Play, with or without a session: a failed window looks for its files. */
   function startSound() {
     playthrough()?.transport.play();
+    upkeep.unpauseFailedWindow();
     upkeep.lookForFilesNow();
   }
 

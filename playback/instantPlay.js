@@ -62,15 +62,9 @@ export function createInstantPlay(app, speakerOwner, run) {
       await refuseIfNothingLoads(scheduleNow().profileId, trackIdsOf(store.get(), scheduleId));
       await run((now) => {
         const from = scheduleNow();
-        const running = speakerOwner.describe();
-        const isWindowOnPlace = running?.kind === "scheduled" && running.listId === from.listId;
-        // Its window is continuing it already, and would lose its outcome by being stopped.
-        if (isWindowOnPlace && running.state !== "paused" && endMinute === null) {
-          return speakerOwner.current().playthrough.transport.play();
-        }
         const endsAt =
           endMinute === null ? now + windowMinutes(from) * MINUTE_MS : endAt(endMinute, now);
-        return speakerOwner.startInstant({ profileId: from.profileId, from, endsAt });
+        speakerOwner.continueFrom(from, endsAt);
       });
     },
   };

@@ -65,10 +65,11 @@ export function faultNotice({ title, message }) {
 }
 
 /** The service's own notification, which carries Restart and Stop. */
-export function sessionNotice(state, { label, profileId, kind }) {
-  return { title: label, text: nicknameOf(state, profileId), stopLabel: stopLabel(kind) };
+export function sessionNotice(state, nowPlaying) {
+  const { label, profileId } = nowPlaying;
+  return { title: label, text: nicknameOf(state, profileId), stopLabel: stopLabel(nowPlaying) };
 }
 
-export function stopLabel(kind) {
-  return kind === "instant" ? "Stop" : "Stop for today";
+export function stopLabel({ stopSkipsDay }) {
+  return stopSkipsDay ? "Stop for today" : "Stop";
 }

@@ -12,7 +12,7 @@ import {
   trackAt,
   turnsLeft,
 } from "../rules/place";
-import { afterLeaving, hasCrossedLoop, positionLeft, runAt } from "../rules/skipRun";
+import { afterLeaving, forgetting, hasCrossedLoop, positionLeft, runAt } from "../rules/skipRun";
 import { moveContext } from "../storage/lists";
 
 const BACK_WITHIN_MS = 20 * SECOND_MS;
@@ -72,6 +72,7 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
     lastSeen = summaryOf(moved);
     if (change.type === "hear") return;
     leaps += 1;
+    if (change.type === "seek") run &&= forgetting(run, moved);
     noteJump(moved);
   }
 
@@ -86,7 +87,8 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
     const { unfinished } = current;
     if (!unfinished || !isPlayable(unfinished.trackId)) return false;
     const isItsTurn = steps !== undefined && trackAt(current, steps) === unfinished.trackId;
-    return (triesUnfinished || isItsTurn) && canGoBackTo(current, unfinished);
+    const goesFirst = triesUnfinished && !unfinished.waitsItsTurn;
+    return (goesFirst || isItsTurn) && canGoBackTo(current, unfinished);
   }
 
   /** `{ trackId, savedMs, startMs }` for what should sound, or null when nothing can. */
@@ -108,7 +110,9 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
     const steps = targetSteps();
     if (returnsToUnfinished(steps)) move({ type: "returnToUnfinished" });
     else {
-      if (triesUnfinished && list().unfinished?.order === order) move({ type: "forgetUnfinished" });
+      const { unfinished } = list();
+      const wasTried = triesUnfinished && unfinished?.order === order && !unfinished.waitsItsTurn;
+      if (wasTried) move({ type: "forgetUnfinished" });
       if (steps) move({ type: "passOver", steps, isNews: health.takeNews() });
     }
     if (isSessionUnbegun) move({ type: "beginSession" });
@@ -128,7 +132,8 @@ export function createPlaceKeeper({ store, device }, source, health, resumption)
     const before = list();
     if (before.once && findTurn(before, 1, 1, isPlayable) === undefined) return false;
     const switchesOrder = orderChanged();
-    move(change);
+    // A press of Next that only takes up the new order leaves the old order's place as it is.
+    if (!switchesOrder || change.type !== "skip") move(change);
     if (switchesOrder) {
       move({ type: "takeUpOrder", order: source.read().order, leftTrackId: trackAt(before, 0) });
       move({ type: "resume" });

@@ -45,6 +45,7 @@ export function createSession({ store, device: { clock } }, firstRow) {
   let countedAt = clock.uptime();
   let soundedAt = countedAt;
   let lastState = null;
+  let stateSince = countedAt;
   let lastSave = { key: null, uptimeMs: -Infinity };
 
   const row = () => store.get().openSessions.find(({ id }) => id === firstRow.id);
@@ -73,6 +74,7 @@ export function createSession({ store, device: { clock } }, firstRow) {
         before.occurrence &&
         countedIn(before.occurrence, soundedMs, Math.round(uptimeMs - countedAt)),
     });
+    if (state !== lastState) stateSince = uptimeMs;
     [countedAt, lastState] = [uptimeMs, state];
   }
 
@@ -82,6 +84,7 @@ export function createSession({ store, device: { clock } }, firstRow) {
 
     /** How long it has been silent, leaving out pauses and telephone calls. */
     silentMs: () => clock.uptime() - soundedAt,
+    inStateMs: () => clock.uptime() - stateSince,
 
     count,
 

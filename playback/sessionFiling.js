@@ -1,6 +1,6 @@
 // Closes a session's row, and stores all that it leaves.
 import { dateAt, monthOf, toIso } from "../rules/calendar";
-import { closingMinute, occurrenceId, occurrencesOn } from "../rules/occurrences";
+import { closingMinute, isSkipped, occurrencesOn } from "../rules/occurrences";
 import { concluded, withOutcomes } from "../rules/outcomes";
 import { sessionsIn } from "../storage/collections";
 import { withSkipDay } from "../storage/occurrenceEdits";
@@ -52,7 +52,7 @@ function outcomeChanges(state, row, ending, { schedule, planned, ranToEnd, clock
       stopped: ending === "preempted" || undefined,
       failedAt: occurrence.failedAt ?? (ending === "failed" ? row.savedAt : undefined),
     },
-    { isSkipped: byId(skipDays).has(occurrenceId(schedule.id, occurrence.date)) },
+    { isSkipped: isSkipped({ schedule, date: occurrence.date, start: planned?.start }, skipDays) },
   );
   return {
     outcomes: withOutcomes(state.outcomes, [outcome]),

@@ -10,6 +10,7 @@ import { fileSession } from "./sessionFiling";
 /**
  * Holds whoever has the one speaker: an open window, instant play or nobody. The `owner` is a
  * `session` with its `playthrough`, when it `endsAt`, and the schedule that it was `startedFromId`.
+ * A window in which "Continue now" was chosen also has the instant that it `continuesUntil`.
  */
 export function createSpeakerOwner(app, agenda) {
   const { store, device } = app;
@@ -60,12 +61,21 @@ export function createSpeakerOwner(app, agenda) {
     lastEnding = null;
   }
 
-  /** No fade where a window is about to go on from the same place. */
+  /** No fade where the same place is about to go on in another session. */
   function fadesAt() {
-    const { endsAt } = owner;
+    const endsAt = owner.continuesUntil ?? owner.endsAt;
     const { kind, listId } = owner.session.row();
     const goesOn = kind === "instant" && listId && agenda.opensOnList(listId, endsAt);
     return goesOn ? Infinity : endsAt;
+  }
+
+  /** `from` is the schedule whose place it moves. Without one, `list` is played from its top. */
+  function startInstant({ profileId, endsAt, from, list, ending = "preempted" }) {
+    const row = newSessionRow(device, { profileId, listId: from?.listId });
+    const source = list && instantSource({ ...list, once: !endsAt });
+    handTo(row, { startedFromId: from?.id, endsAt: endsAt ?? Infinity, source, ending });
+    owner.playthrough.beginSession();
+    owner.playthrough.transport.play();
   }
 
   function observe() {
@@ -78,7 +88,6 @@ export function createSpeakerOwner(app, agenda) {
     observe,
     nextCheckInMs: () => owner?.playthrough.nextCheckInMs(fadesAt()) ?? Infinity,
 
-    close,
     handTo,
 
     /** Stops instant play whose nickname or schedule has been deleted. */
@@ -114,21 +123,38 @@ export function createSpeakerOwner(app, agenda) {
       return false;
     },
 
-    /** `from` is the schedule whose place it moves. Without one, `list` is played from its top. */
-    startInstant({ profileId, endsAt, from, list }) {
-      const row = newSessionRow(device, { profileId, listId: from?.listId });
-      const source = list && instantSource({ ...list, once: !endsAt });
-      handTo(row, {
-        startedFromId: from?.id,
-        endsAt: endsAt ?? Infinity,
-        source,
-        ending: "preempted",
-      });
-      owner.playthrough.beginSession();
-      owner.playthrough.transport.play();
+    startInstant,
+
+    /** A window that is playing that place goes on first, since stopping it would cost its outcome. */
+    continueFrom(from, endsAt) {
+      const { kind, listId, state } = owner?.session.row() ?? {};
+      if (kind !== "scheduled" || listId !== from.listId || state === "paused") {
+        return startInstant({ profileId: from.profileId, from, endsAt });
+      }
+      owner.continuesUntil = endsAt;
+      return owner.playthrough.transport.play();
     },
 
-    stop: () => owner && close("stopped"),
+    /** The owner's window is no longer open. */
+    closeWindow(now) {
+      const from = scheduleOf(owner.startedFromId);
+      const goesOn = from && now < owner.continuesUntil && owner.session.row().state !== "paused";
+      if (!goesOn) return close("closed");
+      const endsAt = owner.continuesUntil;
+      return startInstant({ profileId: from.profileId, from, endsAt, ending: "closed" });
+    },
+
+    closeIfTimeIsUp(now) {
+      if (now >= owner?.endsAt) close("ended");
+      else if (now >= owner?.continuesUntil) close("preempted");
+    },
+
+    stop() {
+      // Stopping "Continue now" skips no day.
+      const isContinuing = Boolean(owner.continuesUntil);
+      close(isContinuing ? "preempted" : "stopped");
+      if (isContinuing) lastEnding = { ...lastEnding, ending: "stopped", kind: "instant" };
+    },
 
     /** Lets go after an error. The open session's row brings it back. */
     abandon() {
@@ -139,13 +165,15 @@ export function createSpeakerOwner(app, agenda) {
     /** What is playing, as screens and notifications show it. */
     describe() {
       if (!owner) return null;
-      const { session, playthrough, endsAt, startedFromId } = owner;
+      const { session, playthrough, startedFromId, continuesUntil } = owner;
+      const endsAt = continuesUntil ?? owner.endsAt;
       const { kind, profileId, listId, occurrence } = session.row();
       return {
         kind,
         profileId,
         listId,
         startedFromId,
+        stopSkipsDay: kind === "scheduled" && !continuesUntil,
         outcomeId: occurrence?.id,
         occurrenceId: occurrence && occurrenceId(occurrence.scheduleId, occurrence.date),
         label: titleOfOwner(),

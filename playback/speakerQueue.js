@@ -70,10 +70,11 @@ export function createSpeakerQueue(app, keeper, health) {
     namedInNotices.add(trackId);
   }
 
-  function moveWithinTrack(positionMs) {
-    const toEnd = reading?.durationMs > 0 && positionMs >= reading.durationMs - SECOND_MS;
+  function moveWithinTrack(positionMs, isRestart) {
+    const toEnd =
+      positionMs > 0 && reading?.durationMs > 0 && positionMs >= reading.durationMs - SECOND_MS;
     if (toEnd) leaveTrack({ type: "seek", positionMs, toEnd });
-    else keeper.move({ type: "seek", positionMs });
+    else keeper.move({ type: "seek", positionMs, isRestart });
     return !toEnd;
   }
 
@@ -245,8 +246,7 @@ export function createSpeakerQueue(app, keeper, health) {
     /** With `isRestart`, it is a jump however near it is. */
     async seek(positionMs, { isRestart } = {}) {
       keeper.arrive();
-      if (isRestart) keeper.move({ type: "skip", steps: 0 });
-      else if (!moveWithinTrack(positionMs)) return;
+      if (!moveWithinTrack(positionMs, isRestart)) return;
       if (phase !== "heard" || reading.stopped) return reload();
       await speaker.seek(positionMs);
       reading = { ...reading, positionMs, uptimeMs: clock.uptime() };

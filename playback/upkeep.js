@@ -1,6 +1,7 @@
 import { HOUR_MS, SECOND_MS } from "../constants/time";
 import { mayStart, outcomeOf } from "../rules/outcomes";
 import { loadLists, trackIdsInList } from "../storage/lists";
+import { patchRow } from "../utils/rows";
 import { createFileWatch } from "./fileWatch";
 import { faultNotice, LOOKING_FOR_FILES, silencePrompt, WAITING_TO_SAVE } from "./notices";
 import { createWakePlan } from "./wakePlan";
@@ -13,6 +14,8 @@ const PROMPT_AFTER_MS = {
   interrupted: 45 * SECOND_MS,
   playing: 45 * SECOND_MS,
 };
+// Sound that was held for long is not at once a file that will not load.
+const RESUME_GRACE_MS = 5 * SECOND_MS;
 const RETRY_STORAGE_MS = 20 * SECOND_MS;
 // Unsaved progress lives only as long as the process, but the service costs battery.
 const HOLD_UNSAVED_MS = 12 * HOUR_MS;
@@ -74,7 +77,9 @@ export function createUpkeep(app, agenda, speakerOwner) {
   /** Returns how soon a prompt may be due. */
   function promptIfSilent(nowPlaying) {
     const patienceMs = PROMPT_AFTER_MS[nowPlaying?.state] ?? Infinity;
-    const leftMs = patienceMs - (speakerOwner.current()?.session.silentMs() ?? 0);
+    const session = speakerOwner.current()?.session;
+    const graceMs = nowPlaying?.state === "playing" ? RESUME_GRACE_MS - session.inStateMs() : 0;
+    const leftMs = Math.max(patienceMs - (session?.silentMs() ?? 0), graceMs);
     attempt(() => alarms.setPrompt(leftMs <= 0 ? silencePrompt(nowPlaying) : null));
     return leftMs > 0 ? leftMs : Infinity;
   }
@@ -98,6 +103,14 @@ export function createUpkeep(app, agenda, speakerOwner) {
     },
 
     lookForFilesNow: fileWatch.lookNow,
+
+    /** A window that failed while paused has no transport to hear of Play. */
+    unpauseFailedWindow() {
+      const { outcomes } = store.get();
+      const outcome = failedWindow && outcomeOf(failedWindow, outcomes);
+      if (!outcome?.paused) return;
+      store.update({ outcomes: patchRow(outcomes, outcome.id, { paused: undefined }) });
+    },
 
     /** Resolves to how soon it has something to do by itself. */
     async afterSound(now, nowPlaying) {

@@ -76,10 +76,10 @@ export function createWindowReview(app, agenda, speakerOwner) {
     speakerOwner.continueAs(newSessionRow(device, next));
   }
 
-  function closeWindowIfOver(open) {
+  function closeWindowIfOver(open, now) {
     const own = open.find((occurrence) => isAbout(occurrence, windowOf()));
     if (own) keepUpWith(own);
-    else speakerOwner.close("closed");
+    else speakerOwner.closeWindow(now);
   }
 
   async function skipIfSilent(occurrence) {
@@ -135,9 +135,9 @@ export function createWindowReview(app, agenda, speakerOwner) {
     const seesAll = store.isWhole(...NEEDED_TO_PLAY);
     const open = seesAll ? agenda.openAt(now) : [];
     if (seesAll) await restore(open, now);
-    if (windowOf()) closeWindowIfOver(open);
+    if (windowOf()) closeWindowIfOver(open, now);
     else if (owner()) speakerOwner.keepInstantUpWithEdits();
     await openDueWindow(open, now);
-    if (now >= owner()?.endsAt) speakerOwner.close("ended");
+    speakerOwner.closeIfTimeIsUp(now);
   };
 }

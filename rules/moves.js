@@ -64,13 +64,19 @@ function shifted(list, byMs, { draw, durationOf }) {
   return withPosition(moved, Math.max(0, positionMs));
 }
 
-/** So that a switch to random order does not play one track twice running. Its turn comes next. */
-function clearOf(list, trackId, draw) {
+/**
+ * So that a switch to random order does not play one track twice running: the first turn goes to
+ * none of `trackIds`, or failing that not to the first of them. The track that had it comes next.
+ */
+function clearOf(list, trackIds, draw) {
   const drawn = withShuffle(list, draw);
-  const steps = findTurn(drawn, 0, 1, (id) => id !== trackId);
+  const steps =
+    findTurn(drawn, 0, 1, (id) => !trackIds.includes(id)) ??
+    findTurn(drawn, 0, 1, (id) => id !== trackIds[0]);
   if (!steps) return drawn;
   const moved = jumpTo(drawn, trackAt(drawn, steps), draw);
-  return isBarelyBegun(positionIn(drawn)) ? moved : { ...moved, unfinished: spotOf(drawn) };
+  if (isBarelyBegun(positionIn(drawn))) return moved;
+  return { ...moved, unfinished: { ...spotOf(drawn), waitsItsTurn: true } };
 }
 
 const MOVES = {
@@ -97,7 +103,7 @@ const MOVES = {
 
   finish: (list, move, { draw }) => standing(moveBy(list, 1, draw)),
 
-  /** Next, Previous and Restart. Turns between here and a later one did not play. */
+  /** Next and Previous. Turns between here and a later one did not play. */
   skip(list, { steps, positionMs = 0 }, context) {
     const { draw } = context;
     const moved =
@@ -115,10 +121,11 @@ const MOVES = {
     return jump(list, steps > inTurn ? jumpTo(moved, trackId, draw) : moved, context);
   },
 
-  seek(list, { positionMs, toEnd }, context) {
+  seek(list, { positionMs, toEnd, isRestart }, context) {
     const moved = toEnd ? moveBy(list, 1, context.draw) : withPosition(list, positionMs);
     const isFar = Math.abs(positionMs - playheadIn(list)) > LONGEST_PLAIN_SEEK_MS;
-    return isFar ? jump(list, moved, context) : standing(moved);
+    const sought = isFar || isRestart ? jump(list, moved, context) : standing(moved);
+    return toEnd ? sought : withPlayhead(sought, positionMs);
   },
 
   /** Past files that failed. Files long known to be missing must not push out every earlier place. */
@@ -157,8 +164,8 @@ const MOVES = {
 
   /** Before a session's first sound. Files that are back may make its first turn come too soon. */
   fitFirstTurn(list, move, { draw }) {
-    const { shuffle, trackIds, heardSinceJumpMs } = list;
-    const wasChosen = heardSinceJumpMs === 0;
+    const { shuffle, trackIds } = list;
+    const wasChosen = shuffle?.chosenId === trackAt(list, 0);
     const isTurnOpen =
       shuffle?.turn === shuffle?.reached && shuffle?.positionMs === 0 && !wasChosen;
     if (!isRandom(list) || !isTurnOpen) return list;
@@ -171,13 +178,15 @@ const MOVES = {
     const followsSequential = !isRandom(list) && list.begun && list.playhead?.order !== "random";
     const mayRepeat =
       isRandom(switched) && followsSequential && isBarelyBegun(positionIn(switched));
-    return mayRepeat ? clearOf(switched, trackAt(list, 0), draw) : switched;
+    // At the very top of a track, the one before it was the last to be heard.
+    const lastHeard = trackAt({ ...list, loopsBack: list.lap > 0 }, list.positionMs > 0 ? 0 : -1);
+    return mayRepeat ? clearOf(switched, [lastHeard, trackAt(list, 0)], draw) : switched;
   },
 
   /** A change of order takes effect, now that the track that was playing has been left. */
   takeUpOrder(list, { order, leftTrackId }, { draw }) {
     const switched = { ...list, order };
-    return isRandom(switched) ? clearOf(switched, leftTrackId, draw) : switched;
+    return isRandom(switched) ? clearOf(switched, [leftTrackId], draw) : switched;
   },
 
   /** A schedule has joined this list, and left its own place behind. */

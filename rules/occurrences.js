@@ -39,10 +39,17 @@ export function occurrencesOn(date, schedules, offsetAt) {
     .sort((a, b) => a.start - b.start);
 }
 
+/** A skip that an edit carried over midnight holds only for a window that `startsBy` then. */
+export function isSkipped({ schedule, date, start }, skipDays) {
+  const skipDay = byId(skipDays).get(occurrenceId(schedule.id, date));
+  return Boolean(skipDay) && !(start > Date.parse(skipDay.startsBy));
+}
+
 /** Why an occurrence is not due: "off", "skipped" or "holiday". Null when it is due. */
-export function reasonNotDue({ schedule, date }, { skipDays, holidays }) {
+export function reasonNotDue(occurrence, { skipDays, holidays }) {
+  const { schedule, date } = occurrence;
   if (!schedule.enabled) return "off";
-  if (byId(skipDays).has(occurrenceId(schedule.id, date))) return "skipped";
+  if (isSkipped(occurrence, skipDays)) return "skipped";
   if (schedule.skipHolidays && holidayDates(holidays).has(date)) return "holiday";
   return null;
 }

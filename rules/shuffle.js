@@ -1,6 +1,6 @@
 // A shuffle is the place in random order: `rounds` laid end to end, the current `turn`, and
 // `reached`, the furthest turn heard, which is ahead of the current one after Previous.
-// `firstRound` counts the rounds that are no longer kept.
+// `firstRound` counts the rounds that are no longer kept. `chosenId` was last given a turn by hand.
 import { drawRound, insertAnywhere, mendRound } from "./rounds";
 
 const TURNS_KEPT_BEHIND = 50;
@@ -135,7 +135,7 @@ export function jumpShuffle(shuffle, trackId, trackIds, draw) {
   const round = [...heard, trackId, ...others(shuffle.rounds[current].slice(index))];
   const turn = countTurns(earlier) + heard.length;
   const jumped = { ...shuffle, rounds: [...earlier, round], turn, reached: turn, positionMs: 0 };
-  return fitShuffle(jumped, trackIds, draw);
+  return fitShuffle({ ...jumped, chosenId: trackId }, trackIds, draw);
 }
 
 /** Ends the round where it stands and begins another. Its turns stay, to be gone back to. */

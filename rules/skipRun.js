@@ -29,3 +29,8 @@ export function positionLeft(run, list) {
 export function hasCrossedLoop(run, list) {
   return lapOf(list) > run.firstLap;
 }
+
+/** The listener has chosen another position in this turn, so the one that was left is stale. */
+export function forgetting(run, list) {
+  return { ...run, leftAt: { ...run.leftAt, [turnKey(list)]: 0 } };
+}

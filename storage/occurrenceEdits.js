@@ -1,5 +1,11 @@
-import { addDays, dateAt } from "../rules/calendar";
-import { isAbout, occurrenceId, occurrencesOn, openOccurrenceOf } from "../rules/occurrences";
+import { addDays, dateAt, toIso } from "../rules/calendar";
+import {
+  isAbout,
+  isSkipped,
+  occurrenceId,
+  occurrencesOn,
+  openOccurrenceOf,
+} from "../rules/occurrences";
 import { concluded, identityOf, outcomeOf } from "../rules/outcomes";
 import { formatDate } from "../utils/format";
 import { Refusal } from "../utils/Refusal";
@@ -7,10 +13,10 @@ import { byId, patchRow, upsertRow } from "../utils/rows";
 
 const SKIP_DAYS_KEPT = 60;
 
-export function withSkipDay(skipDays, { scheduleId, date }, today) {
+export function withSkipDay(skipDays, { scheduleId, date, startsBy }, today) {
   const oldest = addDays(today, -SKIP_DAYS_KEPT);
   const recent = skipDays.filter((row) => row.date >= oldest);
-  return upsertRow(recent, { id: occurrenceId(scheduleId, date), scheduleId, date });
+  return upsertRow(recent, { id: occurrenceId(scheduleId, date), scheduleId, date, startsBy });
 }
 
 function occurrenceStillToEnd(state, clock, scheduleId, date) {
@@ -23,10 +29,10 @@ function occurrenceStillToEnd(state, clock, scheduleId, date) {
 }
 
 /** The changes that bring an occurrence's Outcome, if it has begun, in line with its SkipDay. */
-function outcomeChanges(state, occurrence, isSkipped, fields) {
+function outcomeChanges(state, occurrence, isNowSkipped, fields) {
   const outcome = outcomeOf(occurrence, state.outcomes);
   if (!outcome?.windowMs && !outcome?.heardMs) return {};
-  const changed = concluded({ ...outcome, ...fields }, { isSkipped });
+  const changed = concluded({ ...outcome, ...fields }, { isSkipped: isNowSkipped });
   return { outcomes: patchRow(state.outcomes, outcome.id, changed) };
 }
 
@@ -69,10 +75,14 @@ export function keepingOpenOccurrence(state, beforeAndAfter, now, offsetAt) {
   // It may have played under this start before, and what was heard then still counts.
   const earlierMs = byId(state.outcomes).get(identity.id)?.heardMs ?? 0;
   const moved = (row) => ({ ...row, ...identity, heardMs: row.heardMs + earlierMs });
-  const wasSkipped = state.skipDays.some((row) => isAbout(before, row));
+  const startsBy =
+    before.date === after.date
+      ? byId(state.skipDays).get(occurrenceId(scheduleId, date))?.startsBy
+      : toIso(now);
+  const wasSkipped = isSkipped(before, state.skipDays);
   const skipDays = state.skipDays.filter((row) => !isAbout(before, row) && !isAbout(after, row));
   return {
-    skipDays: wasSkipped ? withSkipDay(skipDays, { scheduleId, date }, date) : skipDays,
+    skipDays: wasSkipped ? withSkipDay(skipDays, { scheduleId, date, startsBy }, date) : skipDays,
     outcomes: outcome
       ? [
           ...others,

@@ -63,10 +63,8 @@ export function createStore(keyValue, clock) {
     });
   }
 
-  /** A collection can be changed before it is read, but not written. */
-  async function loadUnwritten() {
-    while (![...unwritten].every(stored.isLoaded)) await load(...unwritten);
-  }
+  /** A collection can be changed before it is read, but not written. Ask in the very tick of the write. */
+  const hasUnloadedChanges = () => ![...unwritten].every(stored.isLoaded);
 
   async function open() {
     if (closedBy) {
@@ -111,7 +109,7 @@ export function createStore(keyValue, clock) {
     if (closedBy || ![...unwritten].some(isDue)) return;
     if (writing === "done") writing = "underWay";
     try {
-      await loadUnwritten();
+      while (hasUnloadedChanges()) await load(...unwritten);
       await write({}, [...unwritten].filter(isDue));
       writing = "done";
     } catch {
@@ -154,7 +152,7 @@ export function createStore(keyValue, clock) {
   function commitUnguarded(change) {
     return enqueueWrite(async () => {
       refuseIfUnread();
-      await loadUnwritten();
+      while (hasUnloadedChanges()) await load(...unwritten);
       const [before, changes] = [state, change()];
       for (const name in changes) refuseUnreadable(name, changes[name], before[name]);
       await write(changes);

@@ -37,7 +37,7 @@ export default function PlayerControls({ nowPlaying }) {
           Restart
         </ActionButton>
         <ActionButton icon="stop-outline" style={styles.wide} onPress={() => engine.stop()}>
-          {stopLabel(nowPlaying.kind)}
+          {stopLabel(nowPlaying)}
         </ActionButton>
       </ButtonRow>
     </Stack>

@@ -178,3 +178,50 @@ test("switching order and back loses nothing, even where both orders stand on on
     expect(await family.soundAt([3, "07:00"])).toEqual(["a1", 110]);
   }
 });
+
+test("a run comes back to a position that was chosen during it", async () => {
+  const family = await familyWith();
+  const steps = [["next"], ["previous"], ["seek", { seconds: 20 }], ["next"], ["previous"]];
+  for (const step of steps) await family.at("07:01", ...step);
+  expect(await family.soundAt("07:01:01")).toEqual(["a1", 21]);
+});
+
+describe("a switch to random", () => {
+  const RANDOM = { order: "random" };
+
+  test("after a window that ended with its track does not begin with that track", async () => {
+    for (let seed = 1; seed <= 6; seed += 1) {
+      const family = await familyWith({ seed, tracks: tracksOf(2, 120), plan: SHORT });
+      await family.editAt("12:00", RANDOM);
+      expect(await family.soundAt([1, "07:00"])).toEqual(["a2", 0]);
+    }
+  });
+
+  test("followed by Next leaves the sequential place where it was", async () => {
+    const family = await familyWith({ plan: SHORT });
+    await family.editAt("07:01", RANDOM);
+    await family.at("07:01", "next");
+    await family.editAt("12:00", { order: "sequential" });
+    expect(await family.soundAt([1, "07:00"])).toEqual(["a1", 50]);
+  });
+
+  test("that is still to come does not move a paused seek through a kill", async () => {
+    const family = await familyWith();
+    await family.editAt("07:01", RANDOM);
+    for (const step of [["pause"], ["seek", { seconds: 300 }], ["kill"], ["play"]])
+      await family.at("07:02", ...step);
+    expect(await family.soundAt("07:02:01")).toEqual(["a1", 301]);
+  });
+
+  test("that puts off a half-heard turn resumes it in its turn, and not before", async () => {
+    const family = await familyWith({ tracks: tracksOf(2, 200), plan: { ...SHORT, ...RANDOM } });
+    const [first] = await family.soundAt("07:01");
+    await family.editAt("12:00", { order: "sequential", tracks: [first] });
+    await family.editAt("12:00", { order: "sequential" });
+    await family.editAt([1, "07:01"], RANDOM);
+    await family.at([1, "07:01"], "next");
+    const [second] = await family.soundAt([1, "07:01:01"]);
+    expect(await family.soundAt([2, "07:00"])).toEqual([second, 50]);
+    expect(await family.soundAt([3, "07:00:41"])).toEqual([first, 111]);
+  });
+});

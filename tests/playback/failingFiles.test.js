@@ -1,5 +1,5 @@
 import { familyWith, tracksOf } from "../support/family.mjs";
-import { putFile } from "../support/phone/household.mjs";
+import { putFile, trackIdsOf } from "../support/phone/household.mjs";
 import { storedValue } from "../support/phone/scenario.mjs";
 import { brokenRound, smallestGap } from "../support/rounds.mjs";
 
@@ -176,6 +176,15 @@ describe("a window whose files have all gone", () => {
     expect(await family.soundAt("07:00:11")).toEqual(["a1", 1]);
   });
 
+  test("while it was paused plays once Play is pressed and they are back", async () => {
+    const family = await familyWith();
+    await family.at("07:00:10", "pause");
+    await forEachTrack(family, "07:01", "deleteFile", 3);
+    for (const action of ["kill", "openApp", "play"]) await family.at("07:01", action);
+    await forEachTrack(family, "07:01:10", "restoreFile", 3);
+    expect(await family.soundAt("07:01:31")).not.toBeNull();
+  });
+
   test("plays when files that would not load are mended", async () => {
     const family = await familyWith({ tracks: tracksOf(1, 600) });
     await family.at("01:00", "replaceFile", { ...a1, seconds: 0 });
@@ -250,4 +259,23 @@ test("Play now with only a missing file fails without stopping the window", asyn
     ["a1", 120],
     ["failed", "playing"],
   ]);
+});
+
+test.each([
+  ["that Next was pressed onto comes no sooner than any other", "next"],
+  ["that was set by hand is played, however lately it was heard", "set"],
+])("after an outage, a track %s", async (name, how) => {
+  const family = await familyWith({
+    tracks: tracksOf(12, 12),
+    plan: { end: "07:01", order: "random" },
+  });
+  await forEachTrack(family, "01:00", "deleteFile", 10);
+  await family.at("07:00:55", "pause");
+  await family.at("07:00:56", "next");
+  await forEachTrack(family, "12:00", "restoreFile", 10);
+  const lately = family.turns().slice(-2);
+  const [trackId] = await family.phone.use((app) => trackIdsOf(app, lately));
+  if (how === "set") await family.editAt("12:00", { placeMoves: [{ type: "setTrack", trackId }] });
+  const [track] = await family.soundAt([1, "07:00:01"]);
+  expect(lately.includes(track)).toBe(how === "set");
 });

@@ -168,3 +168,20 @@ test("a window that a clock change makes an hour longer is judged by its real le
   await family.until(Date.parse("2027-10-31T12:00:00Z"));
   expect((await family.outcomes()).map(([, ...rest]) => rest)).toEqual([["partly", "paused", 120]]);
 });
+
+test("a window that was switched off at its end does not play again when the clock goes back", async () => {
+  const family = await familyWith({ plan });
+  await family.at("07:01", "setEnabled", { name: "Story", enabled: false });
+  await family.at("07:30", "setEnabled", { name: "Story", enabled: true });
+  await family.at("07:40", "setClock", { bySeconds: -3600 });
+  await family.until("12:00");
+  expect(await family.outcomes()).toEqual([[0, "partly", "edited", 60]]);
+});
+
+test("a stop that an edit carried over midnight does not skip the next night", async () => {
+  const family = await familyWith({ plan: { start: "23:57", end: "00:05" } });
+  await family.at([1, "00:01"], "stopToday");
+  await family.editAt([1, "00:02"], { start: "00:00" });
+  await family.editAt([1, "08:00"]);
+  expect(await family.soundAt([1, "23:58"])).not.toBeNull();
+});

@@ -109,10 +109,18 @@ describe("Continue now", () => {
     expect(await family.outcomes()).toEqual([[0, "skipped", undefined, 0]]);
   });
 
-  test("inside its own playing window costs that window nothing", async () => {
+  test("inside its own playing window lasts the usual length, and costs that window nothing", async () => {
     const family = await familyWith({ tracks: tracksOf(1, 600), plan: { end: "07:02" } });
     await family.at("07:01", "continueNow", story);
     await family.until("08:00");
+    expect(family.results().heard).toMatchObject([{ until: "2027-01-03T22:03:00.000Z" }]);
     expect(await family.outcomes()).toEqual([[0, "played", undefined, 120]]);
+  });
+
+  test("inside its own playing window is stopped without skipping the day", async () => {
+    const family = await familyWith();
+    await family.at("07:01", "continueNow", story);
+    await family.at("07:02", "stopToday");
+    expect([await family.soundAt("07:03"), await family.cardOn(0)]).toEqual([null, "stopped"]);
   });
 });

@@ -65,6 +65,13 @@ describe("a brief loss of focus", () => {
     expect(await family.soundAt("07:03:01")).toEqual(["a1", 61]);
   });
 
+  test("that ends after a prompt gets no second one", async () => {
+    const family = await familyWith();
+    await family.at("07:01", "focusLost", brief);
+    await family.at("07:03", "focusBack");
+    expect([await family.soundAt("07:04"), family.notices().length]).toEqual([["a1", 120], 1]);
+  });
+
   test("with Next onto a missing file stays silent, and then resumes", async () => {
     const family = await familyWith();
     await family.at("07:01", "deleteFile", { track: "a2" });

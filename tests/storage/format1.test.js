@@ -40,9 +40,9 @@ test("format 1 opens whole, with the session that a crash left folded in", async
     crashLog: fixture.CrashLog,
     schedules: fixture.Schedule.map(withoutPlace),
     outcomes: [
-      { date: "2027-01-04", result: "skipped", heardMs: 300_000 },
       { date: "2027-01-04", result: "played", heardMs: 120_000 },
       { date: "2027-01-05", result: "partly", cause: "closed", heardMs: 120_000 },
+      { date: "2027-01-04", result: "skipped", heardMs: 300_000 },
     ],
   });
   expect([...totalsByProfile(state[sessionsIn("2027-01")]).values()]).toEqual([

@@ -40,3 +40,13 @@ test("an edit that is slow to store does not undo the progress made meanwhile", 
   expect(await family.soundAt("07:02:10")).toEqual(["a2", 70]);
   expect(await family.soundAt([1, "07:00"])).toEqual(["a2", 110]);
 });
+
+test("edits that end a window behind slow writes are stored, with no false alarm", async () => {
+  const family = await familyWith();
+  await family.at("07:01", "slowStorage", { seconds: 2 });
+  await family.at("07:01:01", "setEnabled", { name: "Story", enabled: false });
+  await family.at("07:01:01", "addHoliday", { date: "2027-02-01" });
+  await family.until("07:05");
+  expect([family.states(), family.notices()]).toEqual([["stopped"], []]);
+  expect(storedValue(family.phone, "Holiday")).toHaveLength(1);
+});

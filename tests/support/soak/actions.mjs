@@ -69,6 +69,9 @@ const CONDITIONS = {
   pause: hasSession,
   stopToday: hasSession,
   unplug: hasSession,
+  // No card offers it while its own window has the speaker.
+  continueNow: (phone, { name }) =>
+    glanceAt(phone).session.name !== name || glanceAt(phone).session.isInstant,
   restart: showsHeardTrack,
   next: showsHeardTrack,
   previous: showsSequentialTrack,
@@ -76,7 +79,7 @@ const CONDITIONS = {
   lockScreenPause: (phone) => hasSession(phone) && showsPause(phone),
 };
 
-export const canBeDone = (phone, event) => CONDITIONS[event.do]?.(phone) ?? true;
+export const canBeDone = (phone, event) => CONDITIONS[event.do]?.(phone, event) ?? true;
 
 /** Resolves to the app's refusal, if any. A parent waits for an edit, however slow the storage. */
 export async function act(phone, event, worldAfter) {

@@ -5,6 +5,7 @@ import { overrunMs } from "./soundFaults.mjs";
 import { between, lengthOf, total, within } from "./stretches.mjs";
 import { hasNoFiles } from "./world.mjs";
 
+const END_BACKUP_MS = 2000;
 const PLAYED_SHARE = 0.9;
 const LOST_PER_CRASH_MS = 5000;
 const JUMPS = ["setClock", "setZone"];
@@ -73,7 +74,9 @@ function faultOf(occurrence, versions, { phone, heard, log }) {
   if (!fittingResults(occurrence, heardMs).includes(result)) {
     return `says "${result}" after ${heardMs} ms of sound`;
   }
-  const overAt = Math.max(last.until + overrunMs(last.until, phone), reconsideredAt);
+  // With no task and no sound, the app learns of the end from the alarm that backs it up.
+  const lateByMs = overrunMs(last.until, phone) > 0 ? END_BACKUP_MS : 0;
+  const overAt = Math.max(last.until + lateByMs, reconsideredAt);
   const lateChanges = versions.slice(1).filter(({ madeAfter }) => madeAfter > overAt);
   // A session that crashed is filed by the next start.
   if (lateChanges.length > Math.min(1, crashes.length)) {

@@ -217,10 +217,6 @@ export function retell({ phone, log }, heard) {
 
     continueNow(entry) {
       const { name, at } = entry;
-      // Its window is continuing the place already.
-      if (open?.name === name && !holdOnOpen() && entry.seen.session.isInstant === false) {
-        if (!unsureDays.has(dayOf(open))) return;
-      }
       const endsByClock = at + world.clockErrorMs + minutesOf(world.schedules[name]) * MINUTE;
       startInstant(entry, { owner: name, endsByClock });
     },

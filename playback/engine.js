@@ -9,6 +9,8 @@ import { createSpeakerOwner } from "./speakerOwner";
 import { createUpkeep } from "./upkeep";
 import { createWindowReview, NEEDED_TO_PLAY } from "./windowReview";
 
+// A browser loads audio on the thread that draws, so a redraw would hold up the first sound.
+const SOUND_FIRST_MS = 150;
 const RETRY_AFTER_ERROR_MS = 10 * SECOND_MS;
 
 function haveSameFields(a, b) {
@@ -51,10 +53,23 @@ export function createEngine({ store, device, crashReporter }) {
     }
   }
 
+  /** Returns how soon it must be called again. */
   function publish() {
     const next = speakerOwner.describe();
     if (!haveSameFields(nowPlaying, next)) nowPlaying = next;
-    events.emit("change");
+    const waitMs = untilRedraw();
+    if (waitMs === Infinity) events.emit("change");
+    return waitMs;
+  }
+
+  /** How long the screens must still wait for a window that has opened on the minute. */
+  function untilRedraw() {
+    const { occurrence, startedAt } = speakerOwner.current()?.session.row() ?? {};
+    const sinceMinuteMs = clock.now() % MINUTE_MS;
+    const hasJustOpened = occurrence && clock.now() - Date.parse(startedAt) <= sinceMinuteMs;
+    return hasJustOpened && sinceMinuteMs < SOUND_FIRST_MS
+      ? SOUND_FIRST_MS - sinceMinuteMs
+      : Infinity;
   }
 
   /** The ids of the tracks to come, worked out only when asked for and when they can have changed. */
@@ -93,10 +108,12 @@ export function createEngine({ store, device, crashReporter }) {
     }
     // Planning from a later instant would lose a window that opened in between.
     const now = await mendSound();
-    publish();
+    const untilPublish = publish();
     const untilUpkeep = await upkeep.afterSound(now, nowPlaying);
     const nextChange = Math.min(agenda.nextChangeAfter(now), nowPlaying?.endsAt ?? Infinity);
-    sleepFor(Math.min(nextChange - clock.now(), speakerOwner.nextCheckInMs(), untilUpkeep));
+    sleepFor(
+      Math.min(nextChange - clock.now(), speakerOwner.nextCheckInMs(), untilUpkeep, untilPublish),
+    );
   }
 
   function run(action) {

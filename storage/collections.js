@@ -94,9 +94,9 @@ export function recordsOfList(listId) {
   return [`place:${listId}`, `rounds:${listId}`, `earlier:${listId}`];
 }
 
-/** Whether a collection changes all the time while audio plays. */
+/** Whether a collection changes as audio plays. */
 export function changesWithSound(name) {
-  return name === "openSessions" || name.startsWith("place:");
+  return /^(openSessions$|place:|rounds:|earlier:)/.test(name);
 }
 
 export function collectionNamed(name) {

@@ -64,12 +64,10 @@ export function createEngine({ store, device, crashReporter }) {
 
   /** How long the screens must still wait for a window that has opened on the minute. */
   function untilRedraw() {
-    const { occurrence, startedAt } = speakerOwner.current()?.session.row() ?? {};
-    const sinceMinuteMs = clock.now() % MINUTE_MS;
-    const hasJustOpened = occurrence && clock.now() - Date.parse(startedAt) <= sinceMinuteMs;
-    return hasJustOpened && sinceMinuteMs < SOUND_FIRST_MS
-      ? SOUND_FIRST_MS - sinceMinuteMs
-      : Infinity;
+    const owner = speakerOwner.current();
+    const opensAt = owner?.endsAt - owner?.session.row().occurrence?.windowMs;
+    const leftMs = opensAt + SOUND_FIRST_MS - clock.now();
+    return leftMs > 0 ? leftMs : Infinity;
   }
 
   /** The ids of the tracks to come, worked out only when asked for and when they can have changed. */
@@ -228,6 +226,7 @@ export function createEngine({ store, device, crashReporter }) {
       device.speaker.onChange(requestRun);
       store.events.on("edit", () => {
         agenda.forget();
+        upkeep.lookForFilesNow();
         requestRun();
       });
       alarms.onSignal((signal) => onSignal[signal]());

@@ -185,6 +185,16 @@ describe("a window whose files have all gone", () => {
     expect(await family.soundAt("07:01:31")).not.toBeNull();
   });
 
+  test("looks at once when its skip is undone", async () => {
+    const family = await familyWith();
+    const today = { name: "Story", date: "2027-01-04" };
+    await forEachTrack(family, "01:00", "deleteFile", 3);
+    await family.at("07:00:02", "skipDay", today);
+    await forEachTrack(family, "07:00:05", "restoreFile", 3);
+    await family.at("07:00:10", "undoSkip", today);
+    expect(await family.soundAt("07:00:11")).toEqual(["a1", 1]);
+  });
+
   test("plays when files that would not load are mended", async () => {
     const family = await familyWith({ tracks: tracksOf(1, 600) });
     await family.at("01:00", "replaceFile", { ...a1, seconds: 0 });

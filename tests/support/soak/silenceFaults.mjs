@@ -58,14 +58,18 @@ function isObstructed(span) {
   return hasNoFiles(span) || (isHeldByOtherApp && !PRESSES_OF_PLAY.includes(entry?.do));
 }
 
-function followsStall({ from }, name, { heard, log }) {
+function followsStall({ from, until }, name, { heard, log, phone }) {
   let index = firstIndex(heard, (one) => one.from >= from) - 1;
   while (index >= 0 && ownerOf(heard[index].track) !== name) index -= 1;
-  const last = heard[index];
-  const endedAt = last && last.offset + lengthOf(last) / SECOND;
-  return log.some(
-    ({ track, flaw }) => track === last?.track && Math.abs(flaw?.stallsAt - endedAt) < 0.01,
-  );
+  // A track that is resumed at its stall makes no sound at all.
+  const soundless = phone.heard.filter((one) => from <= one.from && one.from < until);
+  const endsInStall = (last) =>
+    log.some(
+      ({ track, flaw }) =>
+        track === last.track &&
+        Math.abs(flaw?.stallsAt - last.offset - lengthOf(last) / SECOND) < 0.01,
+    );
+  return [heard[index], ...soundless].filter(Boolean).some(endsInStall);
 }
 
 /** How long the speaker may take to get going. `nearby` are this span and those just before it. */

@@ -18,11 +18,13 @@ const dayOf = ({ name, date }) => `${name} ${date}`;
  */
 export function retell({ phone, log }, heard) {
   const [spans, occurrences] = [[], []];
-  const [skippedDays, unsureDays] = [new Set(), new Set()];
+  // A skipped day maps to the latest start, by the clock, for which its skip holds.
+  const [skippedDays, unsureDays] = [new Map(), new Set()];
   let [world, window, open, instant] = [log[0].world, null, null, null];
   let [yielding, writesEndBy] = [null, 0];
 
   const recent = () => occurrences.slice(-RECENT_OCCURRENCES);
+  const isSkipped = (day, { start }) => start + world.clockErrorMs <= skippedDays.get(day);
   const doubt = (occurrence) => occurrence && unsureDays.add(dayOf(occurrence));
 
   /** A start that was edited to a later time makes a new occurrence. */
@@ -40,7 +42,7 @@ export function retell({ phone, log }, heard) {
 
   function holdOnOpen() {
     if (!open) return undefined;
-    if (skippedDays.has(dayOf(open))) return "skipped";
+    if (isSkipped(dayOf(open), window)) return "skipped";
     if (open.isSilenced) return "silenced";
     if (open.isStopped) return "stopped";
     if (open.ranToMinute >= window.closingMinute) return "ended";
@@ -142,8 +144,11 @@ export function retell({ phone, log }, heard) {
     );
     if (!before || !after || before.start === after.start) return;
     const [oldDay, newDay] = [before, after].map(({ date }) => dayOf({ name, date }));
-    const wasSkipped = skippedDays.delete(oldDay);
-    skippedDays[wasSkipped ? "add" : "delete"](newDay);
+    const wasSkipped = isSkipped(oldDay, before);
+    // A skip that is carried over midnight is not a skip of that date's own evening.
+    const startsBy = oldDay === newDay ? skippedDays.get(oldDay) : askedAt + world.clockErrorMs;
+    for (const day of [oldDay, newDay]) skippedDays.delete(day);
+    if (wasSkipped) skippedDays.set(newDay, startsBy);
     if (unsureDays.has(oldDay)) unsureDays.add(newDay);
     const own = knownOccurrence(before);
     if (!own) return;
@@ -171,6 +176,14 @@ export function retell({ phone, log }, heard) {
     return own?.end > askedAt ? knownOccurrence(own) : undefined;
   }
 
+  /** An occurrence that an edit closed early has ended all the same, before the clock goes back. */
+  function noteEnded({ at }) {
+    for (const one of recent().filter((other) => other !== open && !other.ranToMinute)) {
+      const own = windowOn(world.schedules[one.name], one.date, world);
+      if (own?.end <= at) one.mayHaveRunToMinute = own.closingMinute;
+    }
+  }
+
   const pause = (entry) => setPaused(entry, true);
   const play = (entry) => setPaused(entry, false);
 
@@ -181,12 +194,14 @@ export function retell({ phone, log }, heard) {
     play,
     tapPrompt: play,
     focusLost: (entry) => entry.lasting && entry.seen.hasFocus && pause(entry),
+    setClock: noteEnded,
+    setZone: noteEnded,
     kill: crash,
     powerOff: crash,
     saveSchedule: carryOver,
     restart: () => instant?.leftMs < Infinity && Object.assign(instant, { leftMs: SONGS_MS }),
     skipDay(entry) {
-      skippedDays.add(dayOf(entry));
+      skippedDays.set(dayOf(entry), Infinity);
       // The skip is of a later start, and an edit may yet bring the earlier one back.
       if (!stillToEnd(entry) && recent().some((one) => dayOf(one) === dayOf(entry))) doubt(entry);
       Object.assign(stillToEnd(entry) ?? {}, { isSkipped: true, reconsideredAt: entry.at });
@@ -195,7 +210,7 @@ export function retell({ phone, log }, heard) {
     stopToday: (entry) =>
       press(
         entry,
-        () => skippedDays.add(dayOf(open)),
+        () => skippedDays.set(dayOf(open), Infinity),
         () => (instant = null),
       ),
 

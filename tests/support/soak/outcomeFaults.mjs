@@ -78,8 +78,9 @@ function faultOf(occurrence, versions, { phone, heard, log }) {
   const lateByMs = overrunMs(last.until, phone) > 0 ? END_BACKUP_MS : 0;
   const overAt = Math.max(last.until + lateByMs, reconsideredAt);
   const lateChanges = versions.slice(1).filter(({ madeAfter }) => madeAfter > overAt);
-  // A session that crashed is filed by the next start.
-  if (lateChanges.length > Math.min(1, crashes.length)) {
+  // A session that crashed is filed by the next start. One with no task dies with its service.
+  const deaths = crashes.length + between(phone.tasksLost, spans[0].from, last.until).length;
+  if (lateChanges.length > Math.min(1, deaths)) {
     return `changed after its end: ${versions.map((one) => `${one.result} ${one.heardMs}`)}`;
   }
   return undefined;

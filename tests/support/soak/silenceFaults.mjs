@@ -23,9 +23,10 @@ const PRESSES_OF_PLAY = ["play", "tapPrompt"];
 /** Gives each span the instants until which the app may be `closed`, or `looking` for files. */
 function withDelays({ spans, phone }) {
   let [crashedUntil, bootingUntil, lookingUntil, goneSince] = [0, 0, 0, null];
+  let crashedAt = -Infinity;
   return spans.map((span, index) => {
     const { from, entry, window, occurrence } = span;
-    if (entry?.crashed) crashedUntil = from + BACK_AFTER_CRASH_MS;
+    if (entry?.crashed) [crashedUntil, crashedAt] = [from + BACK_AFTER_CRASH_MS, from];
     if (entry?.do === "powerOn") bootingUntil = from + BACK_AFTER_BOOT_MS;
     if (entry?.do === "openApp") [crashedUntil, lookingUntil] = [0, 0];
     if (from === window?.start && !entry) crashedUntil = 0;
@@ -45,7 +46,7 @@ function withDelays({ spans, phone }) {
       lookingUntil = from + (from - goneSince < LOOKS_OFTEN_FOR_MS ? OFTEN_MS : SELDOM_MS);
       goneSince = null;
     }
-    return { ...span, closedUntil: Math.max(crashedUntil, bootingUntil), lookingUntil };
+    return { ...span, closedUntil: Math.max(crashedUntil, bootingUntil), lookingUntil, crashedAt };
   });
 }
 
@@ -109,7 +110,9 @@ function wordlessSilences(spans, { heard, phone }) {
     for (const gap of gapsIn(heard, span.from, span.until)) {
       const goesOn = silence?.until === gap.from && silence.occurrence === occurrence;
       silence = { ...gap, occurrence, ...(goesOn && { from: silence.from }) };
-      const dueBy = Math.max(silence.from + WORDLESS_MS, span.closedUntil);
+      // An app that is opened after a crash still has to try its files before it can say why.
+      const afterCrash = span.crashedAt >= silence.from ? span.crashedAt + BACK_AFTER_CRASH_MS : 0;
+      const dueBy = Math.max(silence.from + WORDLESS_MS, span.closedUntil, afterCrash);
       if (gap.until <= dueBy) continue;
       const soundEnd = heard[firstIndex(heard, ({ from }) => from >= gap.from) - 1]?.until ?? 0;
       const since = Math.max(soundEnd, occurrence.spans[0].from);

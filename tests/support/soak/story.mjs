@@ -177,7 +177,9 @@ export function retell({ phone, log }, heard) {
   }
 
   /** An occurrence that an edit closed early has ended all the same, before the clock goes back. */
-  function noteEnded({ at }) {
+  function noteEnded({ at, seen }) {
+    // The app cannot know of one that the clock leaves before it has run in it.
+    if (!seen.hasService && !holdOnOpen()) doubt(open);
     for (const one of recent().filter((other) => other !== open && !other.ranToMinute)) {
       const own = windowOn(world.schedules[one.name], one.date, world);
       if (own?.end <= at) one.mayHaveRunToMinute = own.closingMinute;

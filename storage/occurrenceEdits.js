@@ -89,6 +89,7 @@ export function keepingOpenOccurrence(state, beforeAndAfter, now, offsetAt) {
           earlierMs ? concluded(moved(outcome), { isSkipped: wasSkipped }) : moved(outcome),
         ]
       : state.outcomes,
+    ...(!outcome && wasSkipped && outcomeChanges(state, after, true)),
     openSessions: state.openSessions.map((row) =>
       isAbout(before, row.occurrence) ? { ...row, occurrence: moved(row.occurrence) } : row,
     ),

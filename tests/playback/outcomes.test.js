@@ -185,3 +185,12 @@ test("a stop that an edit carried over midnight does not skip the next night", a
   await family.editAt([1, "08:00"]);
   expect(await family.soundAt([1, "23:58"])).not.toBeNull();
 });
+
+test("a skip that an edit carries back onto an earlier outcome makes that skipped", async () => {
+  const family = await familyWith({ plan: { start: "23:59", end: "00:02" } });
+  await family.editAt("23:59:30", { start: "00:00" });
+  await family.at("23:59:40", "skipDay", { ...today, date: dateOn(1) });
+  await family.editAt([1, "00:01"]);
+  await family.until([1, "12:00"]);
+  expect(await family.outcomes()).toEqual([[0, "skipped", undefined, 30]]);
+});

@@ -60,7 +60,12 @@ function faultOf(occurrence, versions, { phone, heard, log }) {
   const last = spans.at(-1);
   if (!versions) {
     const wasDue = spans.some(({ hold }) => hold !== "skipped") || last.until === last.window.end;
-    return wasDue ? "has no outcome" : undefined;
+    // A crash lost all of its record, and an edit that was stored says that it was not due.
+    const wasLost = crashesOf(occurrence, log).some(
+      ({ unwrittenSince, world }) =>
+        unwrittenSince <= spans[0].from && !world.schedules[occurrence.name].enabled,
+    );
+    return wasDue && !wasLost ? "has no outcome" : undefined;
   }
   const { result, heardMs } = versions.at(-1);
   const crashes = crashesOf(occurrence, log);

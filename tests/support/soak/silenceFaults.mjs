@@ -1,5 +1,6 @@
 // Silence that should not have been: with nothing in the way, or for two minutes without a word.
 import { NATIVE_CONSTANTS } from "../phone/wakeModule.mjs";
+import { VISITS } from "./actions.mjs";
 import { MINUTE, ownerOf, SECOND, TRACKS } from "./plans.mjs";
 import { between, firstIndex, gapsIn, lengthOf } from "./stretches.mjs";
 import { hasNoFiles } from "./world.mjs";
@@ -7,6 +8,7 @@ import { hasNoFiles } from "./world.mjs";
 const WORDLESS_MS = 2 * MINUTE;
 const BACK_AFTER_CRASH_MS = 3 * MINUTE;
 const BACK_AFTER_BOOT_MS = 2 * MINUTE;
+const ASKS_FOR_SERVICE_EVERY_MS = 10 * SECOND;
 const LOOKS_OFTEN_FOR_MS = 5 * MINUTE;
 const [OFTEN_MS, SELDOM_MS] = [30 * SECOND, 5 * MINUTE];
 const HALF_HEARD_SECONDS = 30;
@@ -28,12 +30,17 @@ function withDelays({ spans, phone }) {
     const { from, entry, window, occurrence } = span;
     if (entry?.crashed) [crashedUntil, crashedAt] = [from + BACK_AFTER_CRASH_MS, from];
     if (entry?.do === "powerOn") bootingUntil = from + BACK_AFTER_BOOT_MS;
-    if (entry?.do === "openApp") [crashedUntil, lookingUntil] = [0, 0];
+    if (entry?.do === "openApp") {
+      const awaitsLostTask =
+        between(phone.tasksLost, from - ASKS_FOR_SERVICE_EVERY_MS, from).length > 0;
+      [crashedUntil, lookingUntil] = [awaitsLostTask ? crashedUntil : 0, 0];
+    }
     if (from === window?.start && !entry) crashedUntil = 0;
     if (between(phone.tasksLost, from, from).length > 0) {
       // An alarm rings again for its lost task. One that was started from the screen has only the watchdog.
-      const delayMs =
-        entry?.do === "openApp" ? BACK_AFTER_CRASH_MS : NATIVE_CONSTANTS.RETRY_DELAY_MS;
+      const delayMs = VISITS.includes(entry?.do)
+        ? BACK_AFTER_CRASH_MS
+        : NATIVE_CONSTANTS.RETRY_DELAY_MS;
       crashedUntil = Math.max(crashedUntil, from + delayMs);
     }
 

@@ -187,7 +187,10 @@ test("a stop that an edit carried over midnight does not skip the next night", a
 });
 
 test("a skip that an edit carries back onto an earlier outcome makes that skipped", async () => {
-  const family = await familyWith({ plan: { start: "23:59", end: "00:02" } });
+  const family = await familyWith({
+    from: "2027-01-04T12:00:00+09:00",
+    plan: { start: "23:59", end: "00:02" },
+  });
   await family.editAt("23:59:30", { start: "00:00" });
   await family.at("23:59:40", "skipDay", { ...today, date: dateOn(1) });
   await family.editAt([1, "00:01"]);
